@@ -1,0 +1,7 @@
+import { Stack } from "../stack";
+
+export type MarkerEditorRouteParams = {
+  MarkerEditor: { videoId: string; markerId: string };
+};
+
+export const markerEditorRoutes = <Stack.Group>{null}</Stack.Group>;

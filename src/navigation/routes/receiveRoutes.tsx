@@ -1,0 +1,7 @@
+import { Stack } from "../stack";
+
+export type ReceiveRouteParams = {
+  ReceivePackage: { uri: string };
+};
+
+export const receiveRoutes = <Stack.Group>{null}</Stack.Group>;
