@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { G, Path, Rect, Text as SvgText } from "react-native-svg";
+
+import type { Drawing } from "@/domain/drawing";
+import { type AngleLabel, buildDrawingGeometry, type FrameSize } from "@/domain/drawingGeometry";
+import { drawingColors } from "@/theme/palette";
+
+type DrawingLayerProps = FrameSize & {
+  drawing: Drawing;
+  isMirrored: boolean;
+  zoomScale?: number;
+};
+
+function Label({ label }: { label: AngleLabel }): ReactElement {
+  const { radius, ...bounds } = label.plate;
+  return (
+    <G>
+      <Rect {...bounds} rx={radius} fill={drawingColors.plate} />
+      <SvgText
+        x={label.centerX}
+        y={label.baselineY}
+        textAnchor="middle"
+        fontFamily="Poppins_600SemiBold"
+        fontSize={label.fontSize}
+        fill={drawingColors[label.color]}
+      >
+        {label.text}
+      </SvgText>
+    </G>
+  );
+}
+
+/** Covers a video frame. Render it inside the zoom transform and outside the mirror transform. */
+export const DrawingLayer = memo(function DrawingLayer({
+  drawing,
+  ...options
+}: DrawingLayerProps): ReactElement | null {
+  if (drawing.length === 0) return null;
+
+  const { strokes, labels, strokeWidth, outlineWidth } = buildDrawingGeometry(drawing, options);
+  return (
+    <View testID="drawing-layer" style={styles.layer}>
+      <Svg width={options.width} height={options.height}>
+        {strokes.map(({ path, color }, index) => (
+          <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path d={path} stroke={drawingColors.outline} strokeWidth={outlineWidth} />
+            <Path
+              testID="drawing-stroke"
+              d={path}
+              stroke={drawingColors[color]}
+              strokeWidth={strokeWidth}
+            />
+          </G>
+        ))}
+        {labels.map((label, index) => (
+          <Label key={index} label={label} />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", left: 0, top: 0, pointerEvents: "none" },
+});
