@@ -27,6 +27,24 @@ export type Marker = {
 /** `number` is the 1-based position in time order among all markers of the video. */
 export type NumberedMarker = Marker & { number: number };
 
+/** Returns a marker created now, without a note, drawing or tags unless `fields` has them. */
+export function buildMarker(
+  fields: Pick<Marker, "id" | "videoId" | "timeMs" | "source"> & Partial<Marker>,
+): Marker {
+  const now = new Date().toISOString();
+  return {
+    note: "",
+    noteSource: "none",
+    transcriptionState: "idle",
+    dictation: null,
+    drawing: [],
+    studentIds: [],
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  };
+}
+
 /** Sorts `markers` by `timeMs` and numbers them. Equal times keep their input order. */
 export function numberMarkers(markers: readonly Marker[]): NumberedMarker[] {
   return [...markers]

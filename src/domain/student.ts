@@ -39,3 +39,14 @@ export function findLeadingStudentIds(note: string, students: readonly Student[]
   }
   return [...studentIds];
 }
+
+/** Removes outer whitespace and collapses inner whitespace. */
+export function normalizeStudentName(name: string): string {
+  return name.trim().replace(/\s+/g, " ");
+}
+
+/** Compares names without case or diacritics. */
+export function findStudentByName(students: readonly Student[], name: string): Student | undefined {
+  const foldedName = foldText(normalizeStudentName(name));
+  return students.find((student) => foldText(student.name) === foldedName);
+}

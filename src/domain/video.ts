@@ -1,5 +1,8 @@
 export const MAX_TITLE_LENGTH = 80;
 
+/** Frames per second of a video whose container does not state a frame rate. */
+export const DEFAULT_FRAME_RATE = 30;
+
 export type VideoOrigin = "recorded" | "imported" | "received";
 
 export type VideoStatus = "recording" | "ready" | "missing";
@@ -41,3 +44,23 @@ export type Video = VideoMetadata & {
 export type VideoSummary = Video & { markerCount: number };
 
 export type VideoAvailability = "available" | "missing" | "accessDenied" | "inCloud";
+
+/** Returns a ready video created now, without files or metadata unless `fields` has them. */
+export function buildVideo(fields: Pick<Video, "id" | "title" | "origin"> & Partial<Video>): Video {
+  return {
+    localPath: null,
+    galleryAssetId: null,
+    thumbnailPath: null,
+    status: "ready",
+    durationMs: 0,
+    width: 0,
+    height: 0,
+    frameRate: DEFAULT_FRAME_RATE,
+    sizeBytes: 0,
+    createdAt: new Date().toISOString(),
+    isMirrored: false,
+    stopReason: null,
+    gallerySaveFailure: null,
+    ...fields,
+  };
+}

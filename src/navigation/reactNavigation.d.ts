@@ -7,6 +7,9 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList extends RootStackParamList {}
 
-    type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+    type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+      RootStackParamList,
+      Name
+    >;
   }
 }

@@ -11,4 +11,13 @@ import type { SharingRouteParams } from "./routes/sharingRoutes";
 
 export type TabParamList = { Library: undefined; Settings: undefined };
 
-export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & DrawingRouteParams & LibraryRouteParams & MarkerEditorRouteParams & PlayerRouteParams & ReceiveRouteParams & RecorderRouteParams & SettingsRouteParams & SharingRouteParams;
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & DrawingRouteParams &
+  LibraryRouteParams &
+  MarkerEditorRouteParams &
+  PlayerRouteParams &
+  ReceiveRouteParams &
+  RecorderRouteParams &
+  SettingsRouteParams &
+  SharingRouteParams;
