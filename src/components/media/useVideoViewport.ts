@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from "react";
+import { Dimensions, type LayoutChangeEvent } from "react-native";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+import {
+  clampZoom,
+  fitFrame,
+  NO_ZOOM,
+  type Rect,
+  type Size,
+  type Zoom,
+} from "@/domain/videoViewport";
+
+export type VideoViewport = {
+  stageSize: Size;
+  /** The picture's rectangle in the stage, without zoom. */
+  frame: Rect;
+  zoom: SharedValue<Zoom>;
+  /** The scale at the end of the last gesture, for rendering; `zoom` also changes during one. */
+  zoomScale: number;
+  setZoomScale: (scale: number) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+/** Holds the geometry of a `VideoStage`. Until its first layout, the stage has the window's size. */
+export function useVideoViewport({ width, height }: Size, bottomClearance = 0): VideoViewport {
+  const [stageSize, setStageSize] = useState<Size>(() => Dimensions.get("window"));
+  const [zoomScale, setZoomScale] = useState(NO_ZOOM.scale);
+  const zoom = useSharedValue(NO_ZOOM);
+  const frame = useMemo(
+    () => fitFrame({ width, height }, stageSize, bottomClearance),
+    [width, height, stageSize, bottomClearance],
+  );
+
+  useEffect(() => {
+    zoom.set(clampZoom(zoom.get(), frame, stageSize));
+  }, [zoom, frame, stageSize]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setStageSize({ width: layout.width, height: layout.height });
+  }
+
+  return { stageSize, frame, zoom, zoomScale, setZoomScale, onLayout: handleLayout };
+}
