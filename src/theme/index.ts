@@ -1,0 +1,12 @@
+export { createThemedStyles } from "./createThemedStyles";
+export { loadFonts } from "./fonts";
+export { durations, PRESSED_SCALE, springs } from "./motion";
+export { createNavigationTheme } from "./navigationTheme";
+export { opacities } from "./opacities";
+export type { ColorName, ColorScheme } from "./palette";
+export { radii } from "./radii";
+export { shadows } from "./shadows";
+export { sizes } from "./sizes";
+export { spacing } from "./spacing";
+export { ThemeProvider, useTheme } from "./ThemeProvider";
+export { DIGIT_WIDTH_EM, MAX_CONTROL_FONT_SCALE, typography, type TextVariant } from "./typography";

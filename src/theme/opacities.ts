@@ -1,0 +1,1 @@
+export const opacities = { disabled: 0.4, pressed: 0.8 } as const;

@@ -1,0 +1,2 @@
+/** `lg` is the screen gutter. */
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
