@@ -1,6 +1,5 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
-import { exportsSlice } from "./exports/exportsSlice";
 import { markersSlice } from "./markers/markersSlice";
 import { recorderSlice } from "./recorder/recorderSlice";
 import { settingsSlice } from "./settings/settingsSlice";
@@ -9,7 +8,6 @@ import { videoFilesSlice } from "./videos/videoFilesSlice";
 import { videosSlice } from "./videos/videosSlice";
 
 export const rootReducer = combineSlices(
-  exportsSlice,
   markersSlice,
   recorderSlice,
   settingsSlice,

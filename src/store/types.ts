@@ -11,6 +11,8 @@ export type ThunkContext = {
   database: Database;
   /** Serializes read-modify-write sequences. A task must not await another enqueued task. */
   enqueueChange: EnqueueTask;
+  /** Runs export jobs one at a time. */
+  enqueueExport: EnqueueTask;
 };
 
 export type RootState = ReturnType<typeof rootReducer>;

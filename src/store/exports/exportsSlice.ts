@@ -1,3 +1,0 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-export const exportsSlice = createSlice({ name: "exports", initialState: {}, reducers: {} });
