@@ -12,16 +12,26 @@ const moduleNameMapper = {
   "^@(assets|modules|test)/(.*)$": "<rootDir>/$1/$2",
 };
 
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+
+/** Extends the Babel transform of `preset`: Jest cannot evaluate `import()` in CommonJS. */
+function createTransform(preset) {
+  const [transformer, options] = preset.transform[SCRIPT_PATTERN];
+  const plugins = ["@babel/plugin-transform-dynamic-import"];
+  return { [SCRIPT_PATTERN]: [transformer, { ...options, plugins }] };
+}
+
 function createPlatformProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
+    transform: createTransform(require(`jest-expo/${platform}/jest-preset`)),
     transformIgnorePatterns,
     moduleNameMapper,
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts", "<rootDir>/test/setupRendering.ts"],
   };
 }
 
@@ -32,7 +42,8 @@ module.exports = {
       displayName: "unit",
       testEnvironment: "node",
       testMatch: ["<rootDir>/{src,test,plugins}/**/*.test.ts"],
-      transform: { "\\.tsx?$": expoPreset.transform["\\.[jt]sx?$"] },
+      transform: createTransform(expoPreset),
+      setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
       moduleNameMapper,
     },
     createPlatformProject("ios"),

@@ -51,7 +51,8 @@ export const markers = sqliteTable(
     updatedAt: text("updated_at").notNull(),
     drawing: text("drawing", { mode: "json" }).$type<Drawing>().notNull(),
   },
-  (table) => [index("markers_by_video").on(table.videoId, table.timeMs)],
+  // With `foldedNote` in the index, a search reads a row only when it matches.
+  (table) => [index("markers_by_video").on(table.videoId, table.timeMs, table.foldedNote)],
 );
 
 export const students = sqliteTable("students", {

@@ -21,3 +21,5 @@ export type RootStackParamList = {
   RecorderRouteParams &
   SettingsRouteParams &
   SharingRouteParams;
+
+export type TabName = keyof TabParamList;

@@ -35,7 +35,7 @@ CREATE TABLE `markers` (
 	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `markers_by_video` ON `markers` (`video_id`,`time_ms`);--> statement-breakpoint
+CREATE INDEX `markers_by_video` ON `markers` (`video_id`,`time_ms`,`folded_note`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`wake_enabled` integer NOT NULL,

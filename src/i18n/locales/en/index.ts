@@ -10,4 +10,16 @@ import settings from "./settings.json";
 import sharing from "./sharing.json";
 import voice from "./voice.json";
 
-export const en = { app, common, drawing, library, markerEditor, player, receive, recorder, settings, sharing, voice };
+export const en = {
+  app,
+  common,
+  drawing,
+  library,
+  markerEditor,
+  player,
+  receive,
+  recorder,
+  settings,
+  sharing,
+  voice,
+};
