@@ -24,6 +24,8 @@ export type Marker = {
   updatedAt: string;
 };
 
+export type MarkerEdit = Partial<Pick<Marker, "timeMs" | "note" | "studentIds">>;
+
 /** `number` is the 1-based position in time order among all markers of the video. */
 export type NumberedMarker = Marker & { number: number };
 

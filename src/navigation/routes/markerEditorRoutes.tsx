@@ -1,7 +1,11 @@
-import { Stack } from "../stack";
+import { MarkerEditorScreen } from "@/features/marker-editor/screens/MarkerEditorScreen";
+
+import { sheetOptions, Stack } from "../stack";
 
 export type MarkerEditorRouteParams = {
   MarkerEditor: { videoId: string; markerId: string };
 };
 
-export const markerEditorRoutes = <Stack.Group>{null}</Stack.Group>;
+export const markerEditorRoutes = (
+  <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} options={sheetOptions} />
+);

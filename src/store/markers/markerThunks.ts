@@ -4,6 +4,7 @@ import {
   buildMarker,
   findMergeTarget,
   type Marker,
+  type MarkerEdit,
   MAX_NOTE_LENGTH,
   type NumberedMarker,
 } from "@/domain/marker";
@@ -23,8 +24,6 @@ import {
 } from "./markersSlice";
 
 export type AddedMarker = { marker: NumberedMarker; isMerged: boolean };
-
-export type MarkerEdit = Partial<Pick<Marker, "timeMs" | "note" | "studentIds">>;
 
 type Transcript = Pick<Marker, "note" | "transcriptionState" | "dictation">;
 
