@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
@@ -35,6 +36,11 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
+
+  // An input in the sheet underneath must not keep receiving text.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const footer = (
     <>

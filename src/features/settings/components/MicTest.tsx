@@ -1,0 +1,33 @@
+import { useEffect, type ReactElement } from "react";
+
+import type { DetectionSettings } from "@/domain/voiceLevel";
+import { useAppDispatch } from "@/store/hooks";
+import { startMicTest } from "@/store/microphone/micTest";
+
+import type { VoiceTests } from "../hooks/useVoiceTests";
+import { LevelMeter } from "./LevelMeter";
+import { VoiceTestRow } from "./VoiceTestRow";
+
+type MicTestProps = DetectionSettings & { tests: VoiceTests };
+
+/** The meter also shows the levels of the phrase test. */
+export function MicTest({ tests, ...settings }: MicTestProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { runningTestName, levelDbfs, failTest } = tests;
+
+  useEffect(() => {
+    if (runningTestName !== "micTest") return undefined;
+    return dispatch(
+      startMicTest({
+        onLevel: (level) => levelDbfs.set(level),
+        onFailure: () => failTest("micTest", "microphoneBusy"),
+      }),
+    );
+  }, [dispatch, failTest, levelDbfs, runningTestName]);
+
+  return (
+    <VoiceTestRow tests={tests} testName="micTest">
+      <LevelMeter {...settings} levelDbfs={levelDbfs} isActive={runningTestName !== null} />
+    </VoiceTestRow>
+  );
+}
