@@ -1,0 +1,45 @@
+import { createTestStore } from "@test/createTestStore";
+
+import { selectMarkers } from "../../markers/markersSlice";
+import { loadMarkers } from "../../markers/markerThunks";
+import { addStudent, removeStudent, renameStudent } from "../studentThunks";
+
+describe("addStudent", () => {
+  it("stores one student for two spellings of a name", async () => {
+    const { store, database } = await createTestStore();
+
+    await Promise.all([" Zoë  B ", "zoe b"].map((name) => store.dispatch(addStudent(name))));
+
+    expect(await database.students.listAll()).toMatchObject([{ name: "Zoë B" }]);
+  });
+
+  it("rejects a blank name", async () => {
+    const { store } = await createTestStore();
+
+    await expect(store.dispatch(addStudent("  "))).rejects.toThrow(RangeError);
+  });
+});
+
+describe("renameStudent", () => {
+  it("rejects another student's name", async () => {
+    const { store } = await createTestStore({ students: ["Leo", "Maya"] });
+
+    await expect(store.dispatch(renameStudent("Leo", "maya"))).rejects.toMatchObject({
+      code: "duplicateName",
+    });
+  });
+});
+
+describe("removeStudent", () => {
+  it("removes the student's tag from loaded markers", async () => {
+    const { store } = await createTestStore({
+      students: ["Leo", "Maya"],
+      videos: [{ id: "video", markers: [{ studentIds: ["Leo", "Maya"] }] }],
+    });
+    await store.dispatch(loadMarkers("video"));
+
+    await store.dispatch(removeStudent("Leo"));
+
+    expect(selectMarkers(store.getState(), "video")).toMatchObject([{ studentIds: ["Maya"] }]);
+  });
+});
