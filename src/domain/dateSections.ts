@@ -1,0 +1,46 @@
+import { DateTime } from "luxon";
+
+type RecentPeriod = "today" | "thisWeek" | "lastWeek";
+
+/** `month` is one of the last twelve, so its name identifies it; `monthAndYear` is any other. */
+export type SectionPeriod = RecentPeriod | "month" | "monthAndYear";
+
+export type DateSection<Item> = {
+  period: SectionPeriod;
+  /** The beginning of the period, in the local time zone. */
+  start: DateTime;
+  items: Item[];
+};
+
+function createSection<Item>(date: DateTime, now: DateTime): DateSection<Item> {
+  const recentStarts: [RecentPeriod, DateTime][] = [
+    ["today", now.startOf("day")],
+    ["thisWeek", now.startOf("week")],
+    ["lastWeek", now.startOf("week").minus({ weeks: 1 })],
+  ];
+  for (const [period, start] of recentStarts) {
+    if (date >= start) return { period, start, items: [] };
+  }
+
+  const start = date.startOf("month");
+  return { period: start > now.minus({ years: 1 }) ? "month" : "monthAndYear", start, items: [] };
+}
+
+/** Groups `items`, which must be sorted newest first. Weeks begin on Monday. */
+export function groupByDate<Item extends { createdAt: string }>(
+  items: readonly Item[],
+  nowMs: number,
+): DateSection<Item>[] {
+  const now = DateTime.fromMillis(nowMs);
+  const sections: DateSection<Item>[] = [];
+  for (const item of items) {
+    const createdAtMs = Date.parse(item.createdAt);
+    let section = sections.at(-1);
+    if (!section || createdAtMs < section.start.toMillis()) {
+      section = createSection(DateTime.fromMillis(createdAtMs), now);
+      sections.push(section);
+    }
+    section.items.push(item);
+  }
+  return sections;
+}

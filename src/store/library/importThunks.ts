@@ -1,0 +1,28 @@
+import { getTitleFromFileName } from "@/domain/library";
+import { buildVideo } from "@/domain/video";
+
+import type { AppThunk } from "../types";
+import { storeVideoFile } from "../videos/storeVideoFile";
+import { addVideo } from "../videos/videoThunks";
+import { getVideoDirectoryPath } from "../videos/videoUris";
+import { discardEntry, type PickedFile } from "./pickedFileThunks";
+
+/** Adds `file` to the library and returns the video's id. A rejection leaves no row or file. */
+export function importVideo(file: PickedFile, defaultTitle: string): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { services: { device, fileStorage } }) => {
+    const { uri, fileName, extension, metadata } = file;
+    const id = device.createId();
+    const title = getTitleFromFileName(fileName) ?? defaultTitle;
+    try {
+      const paths = await dispatch(storeVideoFile(id, { uri, extension, ...metadata }));
+      await dispatch(
+        addVideo(buildVideo({ id, title, origin: "imported", ...metadata, ...paths })),
+      );
+      return id;
+    } catch (error) {
+      await dispatch(discardEntry(uri));
+      await dispatch(discardEntry(fileStorage.getDocumentUri(getVideoDirectoryPath(id))));
+      throw error;
+    }
+  };
+}

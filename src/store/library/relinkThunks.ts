@@ -1,0 +1,48 @@
+import type { Video } from "@/domain/video";
+
+import { loadMarkers } from "../markers/markerThunks";
+import type { AppThunk } from "../types";
+import { storeVideoFile } from "../videos/storeVideoFile";
+import { availabilityChecked } from "../videos/videoFilesSlice";
+import { loadVideo, updateVideo } from "../videos/videoThunks";
+import { getVideoDirectoryPath } from "../videos/videoUris";
+import { discardEntry, type PickedFile } from "./pickedFileThunks";
+
+/** A relinked video is stored like an imported one: as the app's copy of a gallery original. */
+const RELINKED_FIELDS = {
+  origin: "imported",
+  status: "ready",
+  galleryAssetId: null,
+  gallerySaveFailure: null,
+  stopReason: null,
+} satisfies Partial<Video>;
+
+function discardUnreferencedFiles(videoId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { fileStorage } }) => {
+    const video = await dispatch(loadVideo(videoId));
+    const directoryPath = getVideoDirectoryPath(videoId);
+    for (const file of await fileStorage.listFiles(fileStorage.getDocumentUri(directoryPath))) {
+      const path = `${directoryPath}/${file.name}`;
+      const isReferenced = path === video?.localPath || path === video?.thumbnailPath;
+      if (!isReferenced) await dispatch(discardEntry(file.uri));
+    }
+  };
+}
+
+/** Makes `file` the footage of a missing video. Markers past its end move to its end. */
+export function relinkVideo(videoId: string, file: PickedFile): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const { uri, extension, metadata } = file;
+    try {
+      const paths = await dispatch(storeVideoFile(videoId, { uri, extension, ...metadata }));
+      await dispatch(updateVideo(videoId, { ...RELINKED_FIELDS, ...metadata, ...paths }));
+    } finally {
+      await dispatch(discardEntry(uri));
+      await dispatch(discardUnreferencedFiles(videoId));
+    }
+
+    await database.markers.clampTimes(videoId, metadata.durationMs);
+    await dispatch(loadMarkers(videoId));
+    dispatch(availabilityChecked({ id: videoId, availability: "available" }));
+  };
+}
