@@ -1,0 +1,50 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppDispatch, useAppSelector, useServices } from "@/store/hooks";
+import { checkLoadedVideos, checkVideos } from "@/store/library/accessThunks";
+import { selectLibraryVideos, selectPaging } from "@/store/videos/videosSlice";
+import { loadNextVideoPage } from "@/store/videos/videoThunks";
+
+import { buildVideoRows, type PagedRows } from "../libraryRows";
+
+/** Loads the library by page. Checks each video's file when it loads and on every foreground. */
+export function useVideoRows(): PagedRows {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const dispatch = useAppDispatch();
+  const videos = useAppSelector(selectLibraryVideos);
+  const { status, hasNextPage } = useAppSelector(selectPaging);
+  const [foregroundTimeMs, setForegroundTimeMs] = useState(Date.now);
+  const checkedIds = useRef(new Set<string>());
+
+  const needsPage = videos.length === 0 && hasNextPage && status !== "failed";
+  useEffect(() => {
+    if (needsPage) void dispatch(loadNextVideoPage());
+  }, [dispatch, needsPage]);
+
+  useEffect(() => {
+    const newIds = videos.map(({ id }) => id).filter((id) => !checkedIds.current.has(id));
+    for (const id of newIds) checkedIds.current.add(id);
+    void dispatch(checkVideos(newIds));
+  }, [dispatch, videos]);
+
+  useEffect(
+    () =>
+      device.subscribeToLifecycle((state) => {
+        if (state !== "active") return;
+        setForegroundTimeMs(Date.now());
+        void dispatch(checkLoadedVideos());
+      }),
+    [device, dispatch],
+  );
+
+  const loadPage = (): void => void dispatch(loadNextVideoPage());
+  const completeness = hasNextPage ? "incomplete" : "complete";
+  return {
+    rows: useMemo(() => buildVideoRows(videos, foregroundTimeMs, t), [foregroundTimeMs, t, videos]),
+    status: status === "failed" ? "failed" : completeness,
+    loadMore: loadPage,
+    retry: loadPage,
+  };
+}
