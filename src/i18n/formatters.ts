@@ -18,6 +18,11 @@ export function formatDateTime(isoDateTime: string): string {
   return DateTime.fromISO(isoDateTime, DATE_OPTIONS).toFormat("ccc d LLL, HH:mm");
 }
 
+/** Formats `isoDateTime` in the local time zone: `Tue 5 Jan 2027, 18:00`. */
+export function formatFullDateTime(isoDateTime: string): string {
+  return DateTime.fromISO(isoDateTime, DATE_OPTIONS).toFormat("ccc d LLL yyyy, HH:mm");
+}
+
 /** Formats `sizeBytes` in decimal units, as iOS and Android report storage: `850 MB`, `3.4 GB`. */
 export function formatByteSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1e3);
