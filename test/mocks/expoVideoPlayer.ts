@@ -27,6 +27,7 @@ export type MockVideoThumbnail = {
   actualTime: number;
   width: number;
   height: number;
+  release: () => void;
 };
 
 const DEFAULT_OPTIONS: MockVideoOptions = {
@@ -170,6 +171,7 @@ export class MockVideoPlayer {
         actualTime: timeSec,
         width: Math.round(FRAME_SIZE.width * scale),
         height: Math.round(FRAME_SIZE.height * scale),
+        release: () => undefined,
       })),
     );
   }

@@ -1,0 +1,73 @@
+import type { ComponentProps, ReactElement } from "react";
+
+import { getToggleProps } from "@/components/ui/getToggleProps";
+import { Icon, type IconSource } from "@/components/ui/Icon";
+import { ScalePressable } from "@/components/ui/ScalePressable";
+import { Text } from "@/components/ui/Text";
+import {
+  type ColorName,
+  createThemedStyles,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from "@/theme";
+
+type CaptionedButtonProps = Omit<ComponentProps<typeof ScalePressable>, "children"> & {
+  /** An icon, or a short value such as "1×". */
+  icon: IconSource | string;
+  caption: string;
+  color?: ColorName;
+  /** Makes the button a toggle. */
+  isSelected?: boolean;
+};
+
+export function CaptionedButton({
+  icon,
+  caption,
+  color = "textSecondary",
+  isSelected,
+  style,
+  ...pressableProps
+}: CaptionedButtonProps): ReactElement {
+  const styles = useStyles();
+  const contentColor = isSelected ? "primary" : color;
+  const textProps = {
+    color: contentColor,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+  };
+
+  return (
+    <ScalePressable
+      aria-label={caption}
+      haptic="selection"
+      style={[styles.button, isSelected && styles.selected, style]}
+      {...(isSelected !== undefined && getToggleProps(isSelected))}
+      {...pressableProps}
+    >
+      {typeof icon === "string" ? (
+        <Text variant="button" {...textProps}>
+          {icon}
+        </Text>
+      ) : (
+        <Icon icon={icon} size={22} color={contentColor} />
+      )}
+      <Text variant="micro" {...textProps}>
+        {caption}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xxs,
+    minWidth: sizes.control,
+    minHeight: sizes.control,
+    borderRadius: radii.md,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+}));

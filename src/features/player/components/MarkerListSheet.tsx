@@ -1,0 +1,109 @@
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
+import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
+import LocationAdd01Icon from "@hugeicons/core-free-icons/LocationAdd01Icon";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { StudentFilterChips } from "@/components/media/StudentFilterChips";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { Sheet } from "@/components/ui/Sheet";
+import { useSheet } from "@/components/ui/useSheet";
+import { filterMarkersByStudent, type NumberedMarker } from "@/domain/marker";
+import { findCurrentMarker } from "@/domain/markerNavigation";
+import { spacing } from "@/theme";
+
+import { usePlaybackSelector, useReview } from "../hooks/useReview";
+import { formatMarkerCount } from "../markerText";
+import { MarkerList } from "./MarkerList";
+import { PlayButton } from "./PlayButton";
+
+const HEADER_BUTTON_SIZE = 32;
+
+type MarkerListSheetProps = {
+  height: number;
+  /** If true, a jump closes the sheet; otherwise it stays open under the playing video. */
+  isCoveringVideo: boolean;
+  onClosed: () => void;
+};
+
+export function MarkerListSheet({
+  height,
+  isCoveringVideo,
+  onClosed,
+}: MarkerListSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  const { allMarkers, filter, playMarker, editMarker, addMarkerAtPosition } = useReview();
+  const currentMarkerId = usePlaybackSelector(
+    (state) => findCurrentMarker(filter.markers, state)?.id,
+  );
+  const countsByStudentId = Object.fromEntries(
+    filter.students.map(({ id }) => [id, filterMarkersByStudent(allMarkers, id).length]),
+  );
+
+  function handleRowPress(marker: NumberedMarker): void {
+    if (isCoveringVideo) sheet.closeThen(() => playMarker(marker));
+    else playMarker(marker);
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={formatMarkerCount(filter.markers.length, allMarkers.length, t)}
+      height={height}
+      isScrimTransparent={!isCoveringVideo}
+      headerAction={
+        <View style={styles.headerActions}>
+          <PlayButton size={HEADER_BUTTON_SIZE} />
+          <IconButton
+            icon={Cancel01Icon}
+            label={t("common.close")}
+            variant="neutral"
+            size={HEADER_BUTTON_SIZE}
+            iconSize={16}
+            onPress={sheet.close}
+          />
+        </View>
+      }
+    >
+      <StudentFilterChips
+        students={filter.students}
+        selectedStudentId={filter.student?.id ?? null}
+        countsByStudentId={countsByStudentId}
+        inset={spacing.xl}
+        style={styles.chips}
+        onSelect={filter.selectStudent}
+      />
+      {allMarkers.length > 0 ? (
+        <MarkerList
+          key={filter.student?.id}
+          markers={filter.markers}
+          currentMarkerId={currentMarkerId}
+          onPress={handleRowPress}
+          onEdit={editMarker}
+        />
+      ) : (
+        <EmptyState
+          icon={Location01Icon}
+          title={t("player.list.emptyTitle")}
+          message={t("player.list.emptyMessage")}
+        >
+          <Button
+            label={t("player.addMarker")}
+            icon={LocationAdd01Icon}
+            variant="marker"
+            onPress={() => sheet.closeThen(addMarkerAtPosition)}
+          />
+        </EmptyState>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerActions: { flexDirection: "row", gap: spacing.md },
+  chips: { marginBottom: spacing.sm },
+});

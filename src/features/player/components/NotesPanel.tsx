@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+
+import { Text } from "@/components/ui/Text";
+import { findCurrentMarker } from "@/domain/markerNavigation";
+import { createThemedStyles, radii, shadows, sizes, spacing, typography } from "@/theme";
+
+import { usePanelDrag } from "../hooks/usePanelDrag";
+import { usePlaybackSelector, useReview } from "../hooks/useReview";
+import { getNoteText, hasNote } from "../markerText";
+import type { PanelPlacement } from "../panelPlacement";
+import { NotesPanelHeader } from "./NotesPanelHeader";
+import { NotesPanelHint } from "./NotesPanelHint";
+
+// The half line shows that a longer note scrolls.
+const MAX_NOTE_HEIGHT = 3.5 * typography.note.lineHeight;
+
+type NotesPanelProps = {
+  placement: PanelPlacement;
+  /** Hides the panel without losing its position or its collapsed state. */
+  isHidden: boolean;
+  /** Whether to show a hint while there is no current marker. */
+  isHintVisible: boolean;
+};
+
+export function NotesPanel({
+  placement,
+  isHidden,
+  isHintVisible,
+}: NotesPanelProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { filter } = useReview();
+  const marker = usePlaybackSelector((state) => findCurrentMarker(filter.markers, state));
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isNoteScrollable, setIsNoteScrollable] = useState(false);
+  const drag = usePanelDrag({
+    ...placement,
+    handleHeight: isNoteScrollable ? sizes.touchTarget : null,
+  });
+  if (isHidden || (!marker && (isCollapsed || !isHintVisible))) return null;
+
+  return (
+    <GestureDetector gesture={drag.gesture}>
+      <Animated.View
+        testID="notes-panel"
+        style={[styles.panel, !isCollapsed && { width: placement.width }, drag.style]}
+        onLayout={drag.onLayout}
+      >
+        {marker ? (
+          <NotesPanelHeader
+            marker={marker}
+            isCollapsed={isCollapsed}
+            onToggleCollapsed={() => setIsCollapsed(!isCollapsed)}
+          />
+        ) : (
+          <NotesPanelHint firstMarker={filter.markers[0]} />
+        )}
+        {marker && !isCollapsed && (
+          <ScrollView
+            key={marker.id}
+            testID="note-scroll-view"
+            style={styles.noteScrollView}
+            scrollEnabled={isNoteScrollable}
+            indicatorStyle="white"
+            persistentScrollbar
+            onContentSizeChange={(_width, height) => setIsNoteScrollable(height > MAX_NOTE_HEIGHT)}
+          >
+            <Text
+              variant="note"
+              color={hasNote(marker) ? "onStage" : "onStageMuted"}
+              style={styles.note}
+            >
+              {getNoteText(marker, t)}
+            </Text>
+          </ScrollView>
+        )}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.stageBorder,
+    backgroundColor: colors.stagePanel,
+    boxShadow: shadows.lg,
+  },
+  noteScrollView: { maxHeight: MAX_NOTE_HEIGHT, marginTop: -spacing.xs, marginBottom: spacing.md },
+  note: { paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,91 @@
+import LeftToRightListBulletIcon from "@hugeicons/core-free-icons/LeftToRightListBulletIcon";
+import LocationAdd01Icon from "@hugeicons/core-free-icons/LocationAdd01Icon";
+import SlidersHorizontalIcon from "@hugeicons/core-free-icons/SlidersHorizontalIcon";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+
+import { useReview } from "../hooks/useReview";
+import { formatMarkerCount } from "../markerText";
+import { TRACK_INSET } from "../timelineMetrics";
+import { ReviewTools } from "./ReviewTools";
+import { Timeline } from "./Timeline";
+import { TransportControls } from "./TransportControls";
+import { VolumeControl } from "./VolumeControl";
+
+const PLAY_BUTTON_SIZE = 60;
+
+type PortraitDockProps = {
+  /** Collapses the tool and volume rows behind one button. */
+  isShort: boolean;
+  onOpenList: () => void;
+};
+
+export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { allMarkers, filter, addMarkerAtPosition } = useReview();
+  const [areToolsExpanded, setAreToolsExpanded] = useState(false);
+  const buttonSize = isShort ? "medium" : "large";
+
+  return (
+    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <Timeline style={styles.timeline} />
+      <TransportControls playButtonSize={isShort ? sizes.control : PLAY_BUTTON_SIZE} />
+      {(!isShort || areToolsExpanded) && (
+        <ReviewTools>
+          <VolumeControl />
+        </ReviewTools>
+      )}
+      <View style={[styles.actions, isShort && styles.shortActions]}>
+        {isShort && (
+          <IconButton
+            icon={SlidersHorizontalIcon}
+            label={t("player.tools.label")}
+            variant="neutral"
+            isSelected={areToolsExpanded}
+            onPress={() => setAreToolsExpanded(!areToolsExpanded)}
+          />
+        )}
+        <Button
+          label={formatMarkerCount(filter.markers.length, allMarkers.length, t)}
+          icon={isShort ? undefined : LeftToRightListBulletIcon}
+          variant={filter.student ? "tinted" : "neutral"}
+          size={buttonSize}
+          style={styles.action}
+          onPress={onOpenList}
+        />
+        <Button
+          label={t("player.addMarker")}
+          icon={isShort ? undefined : LocationAdd01Icon}
+          variant="marker"
+          size={buttonSize}
+          haptic="light"
+          style={styles.action}
+          onPress={addMarkerAtPosition}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dock: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.dock,
+  },
+  timeline: { marginHorizontal: -TRACK_INSET },
+  actions: { flexDirection: "row", gap: spacing.sm },
+  shortActions: { marginTop: spacing.xs },
+  action: { flexGrow: 1, flexShrink: 1 },
+}));

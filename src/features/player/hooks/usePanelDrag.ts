@@ -1,0 +1,49 @@
+import type { LayoutChangeEvent, ViewStyle } from "react-native";
+import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
+import { type AnimatedStyle, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+
+import { clampPosition, type Point, type Rect, type Size } from "@/domain/videoViewport";
+
+type PanelDragOptions = {
+  /** The position of the panel until it is dragged. */
+  defaultPosition: Point;
+  bounds: Rect;
+  /** Limits the start of a drag to the top of the panel; null for all of it. */
+  handleHeight: number | null;
+};
+
+type PanelDrag = {
+  gesture: PanGesture;
+  style: AnimatedStyle<ViewStyle>;
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+/** Positions a draggable panel, keeping it inside `bounds` when either of them changes size. */
+export function usePanelDrag({
+  defaultPosition,
+  bounds,
+  handleHeight,
+}: PanelDragOptions): PanelDrag {
+  const size = useSharedValue<Size>({ width: 0, height: 0 });
+  const draggedPosition = useSharedValue<Point | null>(null);
+
+  const gesture = usePanGesture({
+    testID: "notes-panel-pan",
+    hitSlop: handleHeight === null ? 0 : { top: 0, height: handleHeight },
+    onUpdate: ({ changeX, changeY }) => {
+      const { x, y } = clampPosition(draggedPosition.get() ?? defaultPosition, size.get(), bounds);
+      draggedPosition.set({ x: x + changeX, y: y + changeY });
+    },
+  });
+
+  const style = useAnimatedStyle(() => {
+    const { x, y } = clampPosition(draggedPosition.get() ?? defaultPosition, size.get(), bounds);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    size.set({ width: layout.width, height: layout.height });
+  }
+
+  return { gesture, style, onLayout: handleLayout };
+}

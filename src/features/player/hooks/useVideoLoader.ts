@@ -1,0 +1,43 @@
+import { useEffect, useState } from "react";
+
+import { logError } from "@/lib/logError";
+import { useAppDispatch, useServices } from "@/store/hooks";
+import { checkVideos } from "@/store/library/accessThunks";
+import { loadMarkers } from "@/store/markers/markerThunks";
+import { checkVideoAvailability } from "@/store/videos/availabilityThunks";
+import { retainVideoFile } from "@/store/videos/galleryThunks";
+
+type LoadStatus = "loading" | "loaded" | "failed";
+
+/**
+ * Loads a video, its markers and its availability into the store, and checks the availability again
+ * on foreground. The app's copy of the file is retained while the caller is mounted.
+ */
+export function useVideoLoader(videoId: string): { status: LoadStatus; reload: () => void } {
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const [status, setStatus] = useState<LoadStatus>("loading");
+
+  useEffect(() => dispatch(retainVideoFile(videoId)), [dispatch, videoId]);
+
+  useEffect(() => {
+    if (status !== "loading") return;
+    Promise.all([dispatch(checkVideoAvailability(videoId)), dispatch(loadMarkers(videoId))]).then(
+      () => setStatus("loaded"),
+      (error: unknown) => {
+        logError("useVideoLoader", error);
+        setStatus("failed");
+      },
+    );
+  }, [dispatch, status, videoId]);
+
+  useEffect(
+    () =>
+      device.subscribeToLifecycle((state) => {
+        if (state === "active") void dispatch(checkVideos([videoId]));
+      }),
+    [device, dispatch, videoId],
+  );
+
+  return { status, reload: () => setStatus("loading") };
+}
