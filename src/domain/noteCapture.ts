@@ -1,18 +1,27 @@
+import type { TranscriptionState } from "./marker";
 import { MAX_PHRASE_SPAN_MS } from "./phraseDetection";
 import type { HeardWord } from "./transcript";
 
 /** Music is never silent, so silence is a time without new words. */
 const SILENCE_TIMEOUT_MS = 1500;
 
+type NoteContent = {
+  firstPosition: number;
+  words: readonly HeardWord[];
+  /** Whether the engine stopped listening at some time during the capture. */
+  isInterrupted: boolean;
+};
+
 /**
  * One note, made of the words from `firstPosition` on. While `revising` it takes no new words, but
  * the engine can still correct them, and the last one can turn out to begin a wake phrase.
  */
-export type NoteCapture = { firstPosition: number; words: readonly HeardWord[] } & (
-  | { phase: "capturing"; windowEndMs: number }
-  | { phase: "revising"; endedAtMs: number }
-  | { phase: "closed" }
-);
+export type NoteCapture = NoteContent &
+  (
+    | { phase: "capturing"; windowEndMs: number }
+    | { phase: "revising"; endedAtMs: number }
+    | { phase: "closed" }
+  );
 
 export type NoteCaptureEvent =
   /** `words` are all recent words that are not part of a wake phrase. */
@@ -21,10 +30,10 @@ export type NoteCaptureEvent =
   | { type: "deadline"; nowMs: number }
   /** The next note begins at `position`. */
   | { type: "nextNote"; position: number }
-  | { type: "stop" };
+  | { type: "engineStopped" | "stop" };
 
 export function createNoteCapture(firstPosition: number, windowEndMs: number): NoteCapture {
-  return { phase: "capturing", firstPosition, words: [], windowEndMs };
+  return { phase: "capturing", firstPosition, words: [], isInterrupted: false, windowEndMs };
 }
 
 /** Returns the time at which the current phase ends, or null for a closed note. */
@@ -41,29 +50,36 @@ export function getNoteDeadlineMs(capture: NoteCapture): number | null {
   }
 }
 
+/** A blank note is a failure only if the engine could have missed its words. */
+export function getTranscriptionState(capture: NoteCapture): TranscriptionState {
+  if (capture.phase === "capturing") return "capturing";
+  return capture.isInterrupted && capture.words.length === 0 ? "failed" : "done";
+}
+
 export function transitionNoteCapture(capture: NoteCapture, event: NoteCaptureEvent): NoteCapture {
   if (capture.phase === "closed") return capture;
 
-  const { firstPosition, words } = capture;
   switch (event.type) {
     case "words": {
-      const laterWords = event.words.filter(({ position }) => position >= firstPosition);
+      const laterWords = event.words.filter(({ position }) => position >= capture.firstPosition);
       if (capture.phase === "capturing") return { ...capture, words: laterWords };
 
-      const lastPosition = words.at(-1)?.position ?? -Infinity;
-      const revisedWords = laterWords.filter(({ position }) => position <= lastPosition);
+      const lastPosition = capture.words.at(-1)?.position ?? -Infinity;
+      const words = laterWords.filter(({ position }) => position <= lastPosition);
       // Fewer words can mean an undetected transcript reset, which must not erase the note.
-      return revisedWords.length < words.length ? capture : { ...capture, words: revisedWords };
+      return words.length < capture.words.length ? capture : { ...capture, words };
     }
     case "deadline":
       return capture.phase === "capturing"
-        ? { phase: "revising", firstPosition, words, endedAtMs: event.nowMs }
-        : { phase: "closed", firstPosition, words };
+        ? { ...capture, phase: "revising", endedAtMs: event.nowMs }
+        : { ...capture, phase: "closed" };
     case "nextNote": {
-      const earlierWords = words.filter(({ position }) => position < event.position);
-      return { phase: "closed", firstPosition, words: earlierWords };
+      const words = capture.words.filter(({ position }) => position < event.position);
+      return { ...capture, phase: "closed", words };
     }
+    case "engineStopped":
+      return capture.phase === "capturing" ? { ...capture, isInterrupted: true } : capture;
     case "stop":
-      return { phase: "closed", firstPosition, words };
+      return { ...capture, phase: "closed" };
   }
 }

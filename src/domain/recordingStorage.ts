@@ -1,5 +1,6 @@
 import type { Resolution } from "./settings";
 
+const MINUTE_MS = 60_000;
 const MEGABYTE = 1_000_000;
 const WARNING_FREE_BYTES = 500 * MEGABYTE;
 const MIN_FREE_BYTES = 100 * MEGABYTE;
@@ -19,7 +20,8 @@ export function getStorageLevel(freeBytes: number): StorageLevel {
   return freeBytes < WARNING_FREE_BYTES ? "low" : "sufficient";
 }
 
-/** Estimates the whole minutes that can be recorded before storage is `full`. */
-export function estimateRecordableMinutes(freeBytes: number, resolution: Resolution): number {
-  return Math.max(0, Math.floor((freeBytes - MIN_FREE_BYTES) / BYTES_PER_MINUTE[resolution]));
+/** Estimates the recording time until storage is `full`, rounded down to whole minutes. */
+export function estimateRecordableMs(freeBytes: number, resolution: Resolution): number {
+  const usableBytes = Math.max(0, freeBytes - MIN_FREE_BYTES);
+  return Math.floor(usableBytes / BYTES_PER_MINUTE[resolution]) * MINUTE_MS;
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { Screen } from "@/components/ui/Screen";
+import { useAppSelector } from "@/store/hooks";
+import type { RecorderSession } from "@/store/recorder/recorderSession";
+import { selectRecording } from "@/store/recorder/recorderSlice";
+
+import { useCameraOptions } from "../hooks/useCameraOptions";
+import { useMarkerToasts } from "../hooks/useMarkerToasts";
+import { CameraPreview } from "./CameraPreview";
+import { EdgeShades } from "./EdgeShades";
+import { GridOverlay } from "./GridOverlay";
+import { MarkerFlash } from "./MarkerFlash";
+import { ReadyControls } from "./ReadyControls";
+import { RecordingControls } from "./RecordingControls";
+import { SavingOverlay } from "./SavingOverlay";
+
+export function CameraStage({ session }: { session: RecorderSession }): ReactElement {
+  const options = useCameraOptions();
+  const recording = useAppSelector(selectRecording);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const controlProps = { session, options, isLandscape };
+  const { phase } = recording;
+  useMarkerToasts();
+
+  return (
+    <Screen background="stage" edges={[]}>
+      <CameraPreview session={session} options={options} />
+      {!isLandscape && <EdgeShades />}
+      {options.isGridOn && <GridOverlay />}
+      <MarkerFlash />
+      {(phase === "idle" || phase === "starting") && <ReadyControls {...controlProps} />}
+      {phase === "recording" && <RecordingControls {...controlProps} videoId={recording.videoId} />}
+      {(phase === "saving" || phase === "saved") && <SavingOverlay />}
+    </Screen>
+  );
+}
