@@ -4,6 +4,7 @@ import type { TabName } from "@/navigation/types";
 import type { Services } from "@/services/services";
 import { cleanUpExports } from "@/store/exports/cleanUpExports";
 import { openStore } from "@/store/openStore";
+import { cleanUpExtractedVideos } from "@/store/receive/importPackage";
 import { recoverRecordings } from "@/store/recorder/recoverRecordings";
 import type { AppStore, AppThunk } from "@/store/types";
 import { resumeGallerySaves } from "@/store/videos/galleryThunks";
@@ -28,7 +29,8 @@ export async function startApp(services: Services): Promise<StartedApp> {
       openStore(services),
       loadLastTab(services.preferences),
     ]);
-    // These two must end before a new recording or export can begin.
+    // These must end before a new import, export or recording can begin.
+    await runMaintenance(store, cleanUpExtractedVideos());
     await runMaintenance(store, cleanUpExports());
     await runMaintenance(store, recoverRecordings());
     void runMaintenance(store, resumeGallerySaves());

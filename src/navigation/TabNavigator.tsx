@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconSource } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { LibraryScreen } from "@/features/library/screens/LibraryScreen";
+import { useIncomingPackages } from "@/features/receive/hooks/useIncomingPackages";
 import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
 import { useServices } from "@/store/hooks";
 import { MAX_CONTROL_FONT_SCALE, sizes, useTheme } from "@/theme";
@@ -43,6 +44,7 @@ export function TabNavigator({ initialTab }: { initialTab: TabName }): ReactElem
   const { colors } = useTheme();
   const { device, preferences } = useServices();
   const insets = useSafeAreaInsets();
+  useIncomingPackages();
 
   return (
     <Tab.Navigator
