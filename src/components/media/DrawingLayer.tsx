@@ -4,7 +4,8 @@ import Svg, { G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import type { Drawing } from "@/domain/drawing";
 import { type AngleLabel, buildDrawingGeometry, type FrameSize } from "@/domain/drawingGeometry";
-import { drawingColors } from "@/theme/palette";
+import { typography } from "@/theme";
+import { drawingColors, stageColors } from "@/theme/palette";
 
 type DrawingLayerProps = FrameSize & {
   drawing: Drawing;
@@ -16,12 +17,12 @@ function Label({ label }: { label: AngleLabel }): ReactElement {
   const { radius, ...bounds } = label.plate;
   return (
     <G>
-      <Rect {...bounds} rx={radius} fill={drawingColors.plate} />
+      <Rect {...bounds} rx={radius} fill={stageColors.stagePanel} />
       <SvgText
         x={label.centerX}
         y={label.baselineY}
         textAnchor="middle"
-        fontFamily="Poppins_600SemiBold"
+        fontFamily={typography.label.fontFamily}
         fontSize={label.fontSize}
         fill={drawingColors[label.color]}
       >
@@ -44,7 +45,7 @@ export const DrawingLayer = memo(function DrawingLayer({
       <Svg width={options.width} height={options.height}>
         {strokes.map(({ path, color }, index) => (
           <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
-            <Path d={path} stroke={drawingColors.outline} strokeWidth={outlineWidth} />
+            <Path d={path} stroke={stageColors.drawingOutline} strokeWidth={outlineWidth} />
             <Path
               testID="drawing-stroke"
               d={path}

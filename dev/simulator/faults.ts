@@ -1,0 +1,17 @@
+import { ServiceError } from "@/services/ServiceError";
+
+import { phone } from "./phone";
+
+export function throwIfStorageFull(sizeBytes: number): void {
+  const { freeBytes } = phone.getState();
+  if (sizeBytes > freeBytes) {
+    throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
+  }
+}
+
+/** Throws once for each call of `simulator.failNextExport`. */
+export function throwIfExportShouldFail(): void {
+  if (!phone.getState().shouldFailNextExport) return;
+  phone.setState({ shouldFailNextExport: false });
+  throw new Error("export failure injected by simulator.failNextExport");
+}
