@@ -1,0 +1,50 @@
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+} from "expo-image-picker";
+
+import type { FileStorage } from "@/services/fileStorage";
+import type { PickedVideo } from "@/services/gallery";
+import { ServiceError } from "@/services/ServiceError";
+
+import { detectStorageFull } from "./storageFull";
+
+const OUTPUT_DIRECTORY = "ImagePicker";
+
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ["videos"],
+  // Any other representation makes iOS transcode the whole video before the picker returns.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+  shouldDownloadFromNetwork: true,
+};
+
+/** The iOS and Android codes for a file that has no readable video track. */
+const NO_VIDEO_TRACK_CODES: readonly unknown[] = [
+  "ERR_FAILED_TO_READ_VIDEO_SIZE",
+  "ERR_FAILED_TO_EXTRACT_VIDEO_METADATA",
+];
+
+export async function pickVideo(fileStorage: FileStorage): Promise<PickedVideo | null> {
+  try {
+    const { assets } = await detectStorageFull(() => launchImageLibraryAsync(PICKER_OPTIONS));
+    const asset = assets?.[0];
+    if (!asset) return null;
+    return {
+      uri: asset.uri,
+      fileName: asset.fileName ?? null,
+      durationMs: Math.round(asset.duration ?? 0),
+      width: asset.width,
+      height: asset.height,
+    };
+  } catch (error) {
+    // The picker copies the video before it inspects it, and keeps the copy after a failure.
+    await fileStorage.deleteEntry(fileStorage.getCacheUri(OUTPUT_DIRECTORY));
+    if (error instanceof Error && "code" in error && NO_VIDEO_TRACK_CODES.includes(error.code)) {
+      throw new ServiceError("unsupportedFormat", "picked file has no readable video track", {
+        cause: error,
+      });
+    }
+    throw error;
+  }
+}
