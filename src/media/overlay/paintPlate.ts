@@ -1,0 +1,17 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+
+import type { Graphics } from "@/services/graphics";
+
+type Plate = { x: number; y: number; width: number; height: number; radius: number; color: string };
+
+/** Paints the rounded rectangle behind a text. */
+export function paintPlate(
+  { skia }: Graphics,
+  canvas: SkCanvas,
+  { x, y, width, height, radius, color }: Plate,
+): void {
+  const paint = skia.Paint();
+  paint.setColor(skia.Color(color));
+  canvas.drawRRect({ rect: { x, y, width, height }, rx: radius, ry: radius }, paint);
+  paint.dispose();
+}

@@ -1,0 +1,22 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+
+import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Graphics } from "@/services/graphics";
+
+/** Returns what `paint` draws on a transparent CPU surface. The caller disposes the image. */
+export function renderImage(
+  { skia }: Graphics,
+  { width, height }: FrameSize,
+  paint: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`cannot allocate a surface of width ${width} and height ${height}`);
+
+  try {
+    paint(surface.getCanvas());
+    surface.flush();
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
