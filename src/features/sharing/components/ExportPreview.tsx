@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { VideoThumbnail } from "@/components/media/VideoThumbnail";
+import { Text } from "@/components/ui/Text";
+import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Video } from "@/domain/video";
+import { useServices } from "@/store/hooks";
+import { getThumbnailUri } from "@/store/videos/videoUris";
+import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+
+type ExportPreviewProps = { video: Video; caption: string | undefined };
+
+function getPreviewSize(video: FrameSize, window: FrameSize): FrameSize {
+  const bounds =
+    window.width > window.height
+      ? { width: window.width * 0.38, height: window.height * 0.65 }
+      : {
+          width: Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.xl,
+          height: window.height * 0.34,
+        };
+  const scale = Math.min(bounds.width / video.width, bounds.height / video.height);
+  return { width: video.width * scale, height: video.height * scale };
+}
+
+/** Illustrates the export with the video's thumbnail and a sample caption. */
+export function ExportPreview({ video, caption }: ExportPreviewProps): ReactElement {
+  const styles = useStyles();
+  const { fileStorage } = useServices();
+  const size = getPreviewSize(video, useWindowDimensions());
+  const isPortrait = video.height > video.width;
+
+  return (
+    <View aria-hidden>
+      <VideoThumbnail uri={getThumbnailUri(video, fileStorage)} style={[styles.frame, size]}>
+        {caption !== undefined && (
+          <View style={styles.plate}>
+            <Text
+              variant={isPortrait ? "micro" : "label"}
+              color="onStage"
+              align="center"
+              allowFontScaling={false}
+              numberOfLines={isPortrait ? 3 : 2}
+            >
+              {caption}
+            </Text>
+          </View>
+        )}
+      </VideoThumbnail>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { alignSelf: "center", alignItems: "center", padding: spacing.md, borderRadius: radii.xl },
+  plate: {
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.stagePanel,
+  },
+}));

@@ -1,0 +1,53 @@
+import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon";
+import VolumeOffIcon from "@hugeicons/core-free-icons/VolumeOffIcon";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Switch } from "@/components/ui/Switch";
+import { Text } from "@/components/ui/Text";
+import { createThemedStyles, radii, spacing } from "@/theme";
+
+import type { SoundChoice } from "../hooks/useHighlights";
+
+export function SoundSwitch({
+  includeAudio,
+  hasOtherDictation,
+  onChange,
+}: SoundChoice): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const position = includeAudio ? "on" : "off";
+  const color = includeAudio && hasOtherDictation ? "warningText" : "textMuted";
+
+  return (
+    <View style={styles.row}>
+      <Icon icon={includeAudio ? VolumeHighIcon : VolumeOffIcon} color={color} />
+      <View style={styles.labels}>
+        <Text variant="label">{t("sharing.sound.label")}</Text>
+        <Text variant="caption" color={color} aria-live="polite">
+          {t(
+            hasOtherDictation
+              ? `sharing.sound.${position}WithOtherNotes`
+              : `sharing.sound.${position}`,
+          )}
+        </Text>
+      </View>
+      <Switch label={t("sharing.sound.label")} value={includeAudio} onValueChange={onChange} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.screen,
+  },
+  labels: { flex: 1 },
+}));

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useToast } from "@/components/ui/ToastProvider";
+import { useHardwareBack } from "@/components/ui/useHardwareBack";
+
+import { ExportContent } from "../components/ExportContent";
+import { useExport } from "../hooks/useExport";
+
+export function ExportScreen({
+  navigation,
+  route,
+}: ReactNavigation.ScreenProps<"Export">): ReactElement {
+  const { request } = route.params;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { state, start } = useExport(request);
+  const [isStopRequested, setIsStopRequested] = useState(false);
+
+  function closeScreen(): void {
+    // A second tap before the screen unmounts would also close Player.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function cancelExport(): void {
+    closeScreen();
+    showToast({ message: t("sharing.running.cancelled") });
+  }
+
+  useHardwareBack(() => {
+    if (state.status === "running") setIsStopRequested(true);
+    else if (state.status !== "saving") closeScreen();
+  });
+
+  return (
+    <Screen background="stage">
+      <ScreenHeader title={t(`sharing.kinds.${request.kind}.title`)} />
+      <ExportContent
+        request={request}
+        state={state}
+        onStart={() => {
+          setIsStopRequested(false);
+          start();
+        }}
+        onCancel={cancelExport}
+        onClose={closeScreen}
+      />
+      {isStopRequested && state.status === "running" && (
+        <ConfirmSheet
+          title={t("sharing.leave.title")}
+          message={t("sharing.leave.message")}
+          confirmLabel={t("sharing.leave.confirm")}
+          cancelLabel={t("sharing.leave.cancel")}
+          isDestructive
+          onConfirm={cancelExport}
+          onClosed={() => setIsStopRequested(false)}
+        />
+      )}
+    </Screen>
+  );
+}

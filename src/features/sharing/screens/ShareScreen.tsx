@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { StudentFilterChips } from "@/components/media/StudentFilterChips";
+import { Banner } from "@/components/ui/Banner";
+import { Sheet } from "@/components/ui/Sheet";
+import { useToast } from "@/components/ui/ToastProvider";
+import { useSheet } from "@/components/ui/useSheet";
+import { filterMarkersByStudent } from "@/domain/marker";
+import { logError } from "@/lib/logError";
+import { copyNotes } from "@/store/exports/shareNotes";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useMarkers } from "@/store/markers/useMarkers";
+import { selectStudents } from "@/store/students/studentsSlice";
+import { selectVideo } from "@/store/videos/videosSlice";
+import { spacing } from "@/theme";
+
+import { ShareOptions } from "../components/ShareOptions";
+import { formatMarkerName } from "../exportText";
+import { useVideoAvailability } from "../hooks/useVideoAvailability";
+
+export function ShareScreen({
+  navigation,
+  route,
+}: ReactNavigation.ScreenProps<"Share">): ReactElement | null {
+  const { videoId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const sheet = useSheet(() => navigation.goBack());
+  const video = useAppSelector((state) => selectVideo(state, videoId));
+  const availability = useVideoAvailability(videoId);
+  const students = useAppSelector(selectStudents);
+  const markers = useMarkers(videoId);
+  const [studentId, setStudentId] = useState(route.params.studentId ?? null);
+  if (!video) return null;
+
+  const selection = { studentId: studentId ?? undefined };
+  const selectedCount = filterMarkersByStudent(markers, studentId).length;
+  const countsByStudentId = Object.fromEntries(
+    students.map(({ id }) => [id, filterMarkersByStudent(markers, id).length]),
+  );
+
+  function copySelectedNotes(): void {
+    dispatch(copyNotes({ videoId, selection, formatMarkerName }))
+      .then(() =>
+        showToast({ message: t("sharing.copy.done", { count: selectedCount }), tone: "success" }),
+      )
+      .catch((error: unknown) => {
+        logError("copyNotes", error);
+        showToast({ message: t("sharing.copy.failed"), tone: "error" });
+      });
+  }
+
+  return (
+    <Sheet controller={sheet} title={t("sharing.title")}>
+      <StudentFilterChips
+        students={students.filter(({ id }) => id === studentId || countsByStudentId[id] !== 0)}
+        selectedStudentId={studentId}
+        onSelect={setStudentId}
+        countsByStudentId={countsByStudentId}
+        totalCount={markers.length}
+        inset={spacing.xl}
+        style={styles.chips}
+      />
+      {availability === "available" && markers.length === 0 && (
+        <Banner message={t("sharing.noMarkers")} />
+      )}
+      {availability !== "available" && markers.length > 0 && (
+        <Banner tone="warning" message={t(`sharing.noVideo.${availability}`)} />
+      )}
+      <ShareOptions
+        key={studentId}
+        video={video}
+        selection={selection}
+        conditions={{
+          hasMarkers: selectedCount > 0,
+          hasVideo: availability === "available",
+          hasStudentFilter: studentId !== null,
+        }}
+        onCopy={() => sheet.closeThen(copySelectedNotes)}
+        onExport={(request) => sheet.closeThen(() => navigation.navigate("Export", { request }))}
+        onOpenNoteFiles={() =>
+          sheet.closeThen(() => navigation.navigate("NoteFiles", { videoId, selection }))
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { marginHorizontal: -spacing.xl } });
