@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { IncomingFiles } from "@/services/incomingFiles";
+import { ServiceError } from "@/services/ServiceError";
 
 import { createEmitter } from "./emitter";
 import type { FakeFileStorage } from "./fakeFileStorage";
@@ -27,7 +28,10 @@ export function createFakeIncomingFiles(fileStorage: FakeFileStorage) {
       nextPickedUri = null;
       return uri;
     },
-    open: (uri) => fileStorage.openForReading(uri),
+    open: (uri) =>
+      fileStorage.openForReading(uri).catch((cause: unknown) => {
+        throw new ServiceError("sourceUnavailable", `cannot open ${uri}`, { cause });
+      }),
     release: (uri) => fileStorage.deleteEntry(uri),
   };
 

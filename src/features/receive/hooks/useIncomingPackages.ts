@@ -1,18 +1,18 @@
-import {
-  StackActions,
-  useNavigation,
-  useNavigationState,
-  usePreventRemoveContext,
-} from "@react-navigation/native";
+import { StackActions, useNavigation, useNavigationState } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/ui/ToastProvider";
-import { useAppSelector, useServices } from "@/store/hooks";
+import { logError } from "@/lib/logError";
+import { useAppDispatch, useAppSelector, useServices } from "@/store/hooks";
+import { hasActiveExportJob } from "@/store/receive/hasActiveExportJob";
 import { selectIsRecording } from "@/store/recorder/recorderSlice";
 
-/** Routes that hold typed input or a running task. */
-const UNINTERRUPTIBLE_ROUTES = new Set<string>([
+type RouteName = keyof ReactNavigation.RootParamList;
+type StackState = { routes: readonly { name: string; params?: object }[] } | undefined;
+
+/** Routes that hold unsaved input or a running task for as long as they are open. */
+const UNINTERRUPTIBLE_ROUTES: readonly RouteName[] = [
   "Drawing",
   "ImportVideo",
   "MarkerEditor",
@@ -20,12 +20,10 @@ const UNINTERRUPTIBLE_ROUTES = new Set<string>([
   "RelinkVideo",
   "RenameVideo",
   "StudentEditor",
-] satisfies (keyof ReactNavigation.RootParamList)[]);
+];
 
-type StackState = { routes: readonly { name: string; params?: object }[] } | undefined;
-
-function hasUninterruptibleRoute(state: StackState): boolean {
-  return state?.routes.some(({ name }) => UNINTERRUPTIBLE_ROUTES.has(name)) ?? false;
+function hasRoute(state: StackState, names: readonly string[]): boolean {
+  return state?.routes.some(({ name }) => names.includes(name)) ?? false;
 }
 
 function isReceiving(state: StackState, uri: string): boolean {
@@ -35,19 +33,21 @@ function isReceiving(state: StackState, uri: string): boolean {
 
 /**
  * Opens each file from another app directly above the tabs. While closing the open screens would
- * lose work, files wait in a queue. Call it from the first screen of the root stack.
+ * lose work, files wait in a queue. Call it from the Tabs route, which is always mounted.
  */
 export function useIncomingPackages(): void {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
   const { incomingFiles } = useServices();
   const queuedUris = useRef(new Set<string>());
 
   const isRecording = useAppSelector(selectIsRecording);
-  const { preventedRoutes } = usePreventRemoveContext();
-  const isRemovalPrevented = Object.values(preventedRoutes).some((route) => route.preventRemove);
-  const isBusy = useNavigationState(hasUninterruptibleRoute) || isRecording || isRemovalPrevented;
+  // A file that arrived during an export also waits until the user has left the export's result.
+  const isQueueBlocked = useNavigationState((state) =>
+    hasRoute(state, [...UNINTERRUPTIBLE_ROUTES, "Export"]),
+  );
 
   const openFile = useEffectEvent((uri: string) => {
     queuedUris.current.delete(uri);
@@ -55,12 +55,11 @@ export function useIncomingPackages(): void {
     navigation.navigate("ReceivePackage", { uri, isDelivered: true });
   });
 
-  const handleDelivery = useEffectEvent((uri: string) => {
-    // Two files can arrive between renders, so `isBusy` can be older than the navigation state.
+  const handleDelivery = useEffectEvent((uri: string, isExporting: boolean) => {
     const state = navigation.getState();
     if (isReceiving(state, uri)) return;
 
-    if (isBusy || hasUninterruptibleRoute(state)) {
+    if (isRecording || isExporting || hasRoute(state, UNINTERRUPTIBLE_ROUTES)) {
       queuedUris.current.add(uri);
       showToast({ message: t("receive.queued") });
     } else {
@@ -68,10 +67,18 @@ export function useIncomingPackages(): void {
     }
   });
 
-  useEffect(() => incomingFiles.subscribe((uri) => handleDelivery(uri)), [incomingFiles]);
+  useEffect(
+    () =>
+      incomingFiles.subscribe((uri) => {
+        dispatch(hasActiveExportJob())
+          .then((isExporting) => handleDelivery(uri, isExporting))
+          .catch((error: unknown) => logError("handleDelivery", error));
+      }),
+    [dispatch, incomingFiles],
+  );
 
   useEffect(() => {
     const [nextUri] = queuedUris.current;
-    if (!isBusy && nextUri !== undefined) openFile(nextUri);
-  }, [isBusy]);
+    if (nextUri !== undefined && !isRecording && !isQueueBlocked) openFile(nextUri);
+  }, [isQueueBlocked, isRecording]);
 }

@@ -35,7 +35,8 @@ export function ReceivePackageScreen({
   }, [navigation, showToast, state, t]);
 
   function closeScreen(): void {
-    navigation.goBack();
+    // A second tap can arrive before the screen unmounts.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function renderState(): ReactElement | null {

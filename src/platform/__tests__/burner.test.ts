@@ -1,0 +1,118 @@
+import type { BurnRequest } from "@/services/burner";
+import { VideoBurner } from "@modules/floornote-native";
+
+import { createBurner } from "../burner";
+
+jest.mock("@modules/floornote-native", () => ({
+  VideoBurner: { exportVideo: jest.fn(), cancelExport: jest.fn(), addListener: jest.fn() },
+}));
+
+const nativeBurner = jest.mocked(VideoBurner);
+const progressListeners = new Set<(event: { progress: number }) => void>();
+
+const request: BurnRequest = {
+  sourceUri: "ph://asset/L0/001",
+  outputUri: "file:///cache/output.mp4",
+  width: 1280,
+  height: 720,
+  ranges: [{ startMs: 27_000, endMs: 34_000 }],
+  overlays: [{ startMs: 0, endMs: 7000, imageUri: "file:///cache/overlay.png" }],
+  includeAudio: false,
+};
+
+function createNativeError(code: string) {
+  return Object.assign(new Error("native failure"), { code });
+}
+
+function emitProgress(progress: number) {
+  progressListeners.forEach((listener) => listener({ progress }));
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  nativeBurner.exportVideo.mockResolvedValue();
+  nativeBurner.cancelExport.mockResolvedValue();
+  nativeBurner.addListener.mockImplementation((_eventName, listener) => {
+    progressListeners.add(listener);
+    return { remove: () => progressListeners.delete(listener) };
+  });
+});
+
+describe("exportVideo", () => {
+  it("passes the request to the native module", async () => {
+    await createBurner().exportVideo(request, {});
+
+    expect(nativeBurner.exportVideo).toHaveBeenCalledWith(request);
+  });
+
+  it("reports progress only while the export runs", async () => {
+    const onProgress = jest.fn();
+    nativeBurner.exportVideo.mockImplementation(async () => emitProgress(0.25));
+
+    await createBurner().exportVideo(request, { onProgress });
+    emitProgress(0.5);
+
+    expect(onProgress.mock.calls).toEqual([[0.25]]);
+  });
+
+  it.each([
+    ["ERR_EXPORT_INTERRUPTED", "interrupted"],
+    ["ERR_SOURCE_UNAVAILABLE", "sourceUnavailable"],
+    ["ERR_STORAGE_FULL", "storageFull"],
+    ["ERR_UNSUPPORTED_FORMAT", "unsupportedFormat"],
+  ])("converts %s to the code %s", async (nativeCode, code) => {
+    nativeBurner.exportVideo.mockRejectedValue(createNativeError(nativeCode));
+
+    await expect(createBurner().exportVideo(request, {})).rejects.toMatchObject({ code });
+  });
+
+  it("rejects with the native error if its cause is unknown", async () => {
+    const error = createNativeError("ERR_EXPORT_FAILED");
+    nativeBurner.exportVideo.mockRejectedValue(error);
+
+    await expect(createBurner().exportVideo(request, {})).rejects.toBe(error);
+  });
+});
+
+describe("an abort", () => {
+  it("prevents an export that has not started", async () => {
+    const result = createBurner().exportVideo(request, { signal: AbortSignal.abort() });
+
+    await expect(result).rejects.toMatchObject({ code: "cancelled" });
+    expect(nativeBurner.exportVideo).not.toHaveBeenCalled();
+  });
+
+  it("cancels the running export", async () => {
+    const controller = new AbortController();
+    nativeBurner.exportVideo.mockReturnValue(
+      new Promise((_resolve, reject) => {
+        nativeBurner.cancelExport.mockImplementation(async () =>
+          reject(createNativeError("ERR_EXPORT_CANCELLED")),
+        );
+      }),
+    );
+    const result = createBurner().exportVideo(request, { signal: controller.signal });
+
+    controller.abort();
+
+    await expect(result).rejects.toMatchObject({ code: "cancelled" });
+  });
+
+  it("rejects an export that completes before the native cancellation", async () => {
+    const controller = new AbortController();
+    const result = createBurner().exportVideo(request, { signal: controller.signal });
+
+    controller.abort();
+
+    await expect(result).rejects.toMatchObject({ code: "cancelled" });
+  });
+
+  it("has no effect after the export has ended", async () => {
+    const controller = new AbortController();
+    await createBurner().exportVideo(request, { signal: controller.signal });
+
+    controller.abort();
+
+    expect(nativeBurner.cancelExport).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,8 @@
+import type { AppThunk } from "../types";
+
+export function hasActiveExportJob(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { database }) => {
+    const jobs = await database.exportJobs.listAll();
+    return jobs.some(({ state }) => state === "queued" || state === "running");
+  };
+}
