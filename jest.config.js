@@ -1,8 +1,13 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-// Packages that resolve to ES modules under the "react-native" export condition.
-// @gorhom/bottom-sheet is included because its worklets require the Babel transform.
-const esmPackages = ["@gorhom", "@shopify/flash-list", "@reduxjs/toolkit", "immer", "react-redux"];
+// Packages that resolve to ES modules.
+const esmPackages = [
+  "@shopify/flash-list",
+  "@reduxjs/toolkit",
+  "immer",
+  "react-redux",
+  "srt-parser-2",
+];
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace("(?!(", `(?!(${esmPackages.join("|")}|`),
 );
@@ -43,6 +48,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/{src,test,plugins}/**/*.test.ts"],
       transform: createTransform(expoPreset),
+      transformIgnorePatterns,
       setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
       moduleNameMapper,
     },
