@@ -161,6 +161,11 @@ module.exports = defineConfig(
     rules: { "no-restricted-syntax": ["error", ...restrictedSyntax, ...themeLiterals] },
   },
   {
+    files: ["src/platform/**"],
+    // `async` turns a synchronous native exception into a rejection.
+    rules: { "@typescript-eslint/require-await": "off" },
+  },
+  {
     files: TEST_FILES,
     rules: {
       "@typescript-eslint/explicit-function-return-type": "off",
