@@ -26,7 +26,7 @@ type EngineOptions = {
 
 /** An engine that recognizes what a test says to it. It emits a level only when told to. */
 export function createScriptedSpeechEngine() {
-  const { emit, subscribe } = createEmitter<SpeechEvent>();
+  let events = createEmitter<SpeechEvent>();
   const options: EngineOptions = {
     availability: "available",
     resultPattern: "finalPerUtterance",
@@ -37,17 +37,17 @@ export function createScriptedSpeechEngine() {
 
   function endSession() {
     session = null;
-    emit({ type: "end" });
+    events.emit({ type: "end" });
   }
 
   function failSession(code: SpeechErrorCode) {
     session = null;
-    emit({ type: "error", code });
-    emit({ type: "end" });
+    events.emit({ type: "error", code });
+    events.emit({ type: "end" });
   }
 
   function emitResult(transcript: string, isFinal = false) {
-    if (session) emit({ type: "result", transcript, isFinal });
+    if (session) events.emit({ type: "result", transcript, isFinal });
   }
 
   /** Emits a partial result after each word, and advances Jest's fake timers between them. */
@@ -73,13 +73,13 @@ export function createScriptedSpeechEngine() {
       hintsByStart.push(hints);
       if (session) throw new Error("start was called during a session");
       session = { transcript: "" };
-      if (options.startResponse === "start") emit({ type: "start" });
+      if (options.startResponse === "start") events.emit({ type: "start" });
       else if (options.startResponse !== "nothing") failSession(options.startResponse);
     },
     abort() {
       if (session) endSession();
     },
-    subscribe,
+    subscribe: (listener) => events.subscribe(listener),
   };
 
   return {
@@ -89,8 +89,13 @@ export function createScriptedSpeechEngine() {
     isListening: () => session !== null,
     speak,
     emitResult,
-    emitLevel: (levelDbfs: number) => emit({ type: "level", levelDbfs }),
+    emitLevel: (levelDbfs: number) => events.emit({ type: "level", levelDbfs }),
     endSession,
     failSession,
+    /** Drops the session and every listener, as the death of the process does. */
+    reset() {
+      session = null;
+      events = createEmitter();
+    },
   };
 }

@@ -14,6 +14,8 @@ import { useAppSelector } from "@/store/hooks";
 import { selectLiveNote } from "@/store/recorder/recorderSlice";
 import { createThemedStyles, radii, spacing, typography } from "@/theme";
 
+import { StagePanel } from "./StagePanel";
+
 const WAVE_BAR_HEIGHTS = [6, 12, 18, 10, 14];
 const MAX_LINE_COUNT = 2;
 
