@@ -1,3 +1,5 @@
+import { setTimeout as delay } from "node:timers/promises";
+
 import { setUpTests } from "react-native-reanimated";
 
 import { resetVideoMock } from "./mocks/expoVideo";
@@ -17,5 +19,8 @@ jest.mock("react-native-worklets", () => ({
 }));
 
 setUpTests();
+
+// Importing Reanimated schedules a real timer, which must fire before the test file ends.
+beforeAll(() => delay(1));
 
 beforeEach(resetVideoMock);
