@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { Dimensions, type LayoutChangeEvent } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import {
@@ -24,7 +24,11 @@ export type VideoViewport = {
 
 /** Holds the geometry of a `VideoStage`. Until its first layout, the stage has the window's size. */
 export function useVideoViewport({ width, height }: Size, bottomClearance = 0): VideoViewport {
-  const [stageSize, setStageSize] = useState<Size>(() => Dimensions.get("window"));
+  const windowSize = useWindowDimensions();
+  const [stageSize, setStageSize] = useState({
+    width: windowSize.width,
+    height: windowSize.height,
+  });
   const [zoomScale, setZoomScale] = useState(NO_ZOOM.scale);
   const zoom = useSharedValue(NO_ZOOM);
   const frame = useMemo(

@@ -5,7 +5,7 @@ import { sizes, spacing } from "@/theme";
 
 /** The space under the picture for a notes panel with a two-line note. */
 export const PANEL_CLEARANCE = 120;
-export const LANDSCAPE_BAR_HEIGHT = 78;
+export const LANDSCAPE_BAR_HEIGHT = 82;
 export const LANDSCAPE_PANEL_WIDTH = 290;
 
 /** In stage coordinates. `bounds` excludes the controls, so that the panel cannot cover them. */

@@ -6,4 +6,7 @@ export type PlayerRouteParams = {
   Player: { videoId: string; markerId?: string; studentId?: string };
 };
 
-export const playerRoutes = <Stack.Screen name="Player" component={PlayerScreen} />;
+// The iOS back swipe would capture a drag of the timeline, the notes panel or a zoomed picture.
+export const playerRoutes = (
+  <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
+);

@@ -26,9 +26,9 @@ import type { LandscapeOverlay } from "../hooks/useLandscapeOverlay";
 import { useReview } from "../hooks/useReview";
 import { formatMarkerCount } from "../markerText";
 import { LANDSCAPE_BAR_HEIGHT, LANDSCAPE_PANEL_WIDTH } from "../panelPlacement";
-import { FilterPill } from "./FilterPill";
 import { ReviewTools } from "./ReviewTools";
 import { ShareButton } from "./ShareButton";
+import { StageBadges } from "./StageBadges";
 import { Timeline } from "./Timeline";
 import { TransportControls } from "./TransportControls";
 import { VolumeControl } from "./VolumeControl";
@@ -71,7 +71,7 @@ export function LandscapeControls({
         style={[styles.controls, margins, !isVisible && styles.hidden, fadeStyle]}
         onStartShouldSetResponderCapture={observeTouch}
       >
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, !isVisible && styles.hidden]}>
           <IconButton
             icon={ArrowLeft01Icon}
             label={t("common.back")}
@@ -90,7 +90,7 @@ export function LandscapeControls({
             </Text>
           </View>
         </View>
-        <FilterPill />
+        <StageBadges areToolsHidden />
         <View style={styles.banner}>{banner}</View>
 
         <View style={styles.buttonColumn}>
@@ -132,7 +132,6 @@ export function LandscapeControls({
             size={BAR_BUTTON_SIZE}
             iconSize={24}
             haptic="light"
-            style={styles.addButton}
             onPress={addMarkerAtPosition}
           />
         </View>
@@ -192,8 +191,7 @@ const useStyles = createThemedStyles((colors) => {
       borderRadius: radii.xl,
       backgroundColor: colors.stagePanel,
     },
-    timeline: { flex: 1, alignSelf: "flex-start" },
-    addButton: { borderRadius: radii.lg },
+    timeline: { flex: 1, marginBottom: spacing.xs },
     showButton: {
       position: "absolute",
       right: 0,

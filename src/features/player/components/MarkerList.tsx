@@ -1,13 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import type { NumberedMarker } from "@/domain/marker";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMarker, restoreMarker } from "@/store/markers/markerThunks";
-import { spacing } from "@/theme";
 
 import { useFailureToast } from "../hooks/useFailureToast";
 import { useFollowMarker } from "../hooks/useFollowMarker";
@@ -36,7 +34,7 @@ export function MarkerList({
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const reportFailure = useFailureToast();
-  const insets = useSafeAreaInsets();
+
   const { listRef, onLoad, stopFollowing } = useFollowMarker(markers, currentMarkerId);
 
   async function deleteWithUndo(marker: NumberedMarker): Promise<void> {
@@ -57,7 +55,6 @@ export function MarkerList({
       data={markers}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
       indicatorStyle="white"
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={onLoad}

@@ -63,7 +63,7 @@ export function MarkerListSheet({
             label={t("common.close")}
             variant="neutral"
             size={HEADER_BUTTON_SIZE}
-            iconSize={16}
+            iconSize={18}
             onPress={sheet.close}
           />
         </View>
@@ -104,6 +104,6 @@ export function MarkerListSheet({
 }
 
 const styles = StyleSheet.create({
-  headerActions: { flexDirection: "row", gap: spacing.md },
+  headerActions: { flexDirection: "row", gap: spacing.md, marginRight: spacing.sm },
   chips: { marginBottom: spacing.sm },
 });

@@ -11,8 +11,8 @@ import { spacing } from "@/theme";
 import type { PlayerLayout } from "../hooks/usePlayerLayout";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 import { getLandscapePlacement, getPortraitPlacement, PANEL_CLEARANCE } from "../panelPlacement";
-import { FilterPill } from "./FilterPill";
 import { NotesPanel } from "./NotesPanel";
+import { StageBadges } from "./StageBadges";
 import { StageStatus } from "./StageStatus";
 
 type PlayerStageProps = {
@@ -47,7 +47,7 @@ function MarkerDrawing({
 
 export function PlayerStage({
   player,
-  layout: { isLandscape, margins },
+  layout: { isLandscape, isShort, margins },
   isListOpen,
   areControlsVisible,
   onTap,
@@ -65,7 +65,12 @@ export function PlayerStage({
         <MarkerDrawing viewport={viewport} />
       </VideoStage>
       <StageStatus frame={frame} />
-      {!isLandscape && !isListOpen && <FilterPill style={styles.filterPill} />}
+      {!isLandscape && !isListOpen && (
+        <StageBadges
+          areToolsHidden={isShort}
+          style={[styles.badges, { top: frame.y + spacing.sm }]}
+        />
+      )}
       <NotesPanel placement={placement} isHidden={isListOpen} isHintVisible={areControlsVisible} />
     </View>
   );
@@ -73,5 +78,5 @@ export function PlayerStage({
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  filterPill: { position: "absolute", top: spacing.xs, left: spacing.lg },
+  badges: { position: "absolute", left: spacing.sm },
 });

@@ -32,6 +32,7 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
   const insets = useSafeAreaInsets();
   const { allMarkers, filter, addMarkerAtPosition } = useReview();
   const [areToolsExpanded, setAreToolsExpanded] = useState(false);
+  const markerCountText = formatMarkerCount(filter.markers.length, allMarkers.length, t);
   const buttonSize = isShort ? "medium" : "large";
 
   return (
@@ -43,7 +44,7 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
           <VolumeControl />
         </ReviewTools>
       )}
-      <View style={[styles.actions, isShort && styles.shortActions]}>
+      <View style={styles.actions}>
         {isShort && (
           <IconButton
             icon={SlidersHorizontalIcon}
@@ -54,7 +55,15 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
           />
         )}
         <Button
-          label={formatMarkerCount(filter.markers.length, allMarkers.length, t)}
+          label={
+            filter.student
+              ? t("player.filter.shortCount", {
+                  shownCount: filter.markers.length,
+                  total: allMarkers.length,
+                })
+              : markerCountText
+          }
+          aria-label={markerCountText}
           icon={isShort ? undefined : LeftToRightListBulletIcon}
           variant={filter.student ? "tinted" : "neutral"}
           size={buttonSize}
@@ -77,15 +86,14 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   dock: {
-    gap: spacing.xs,
-    paddingTop: spacing.sm,
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.dock,
   },
-  timeline: { marginHorizontal: -TRACK_INSET },
+  timeline: { marginHorizontal: -TRACK_INSET, marginBottom: -spacing.xs },
   actions: { flexDirection: "row", gap: spacing.sm },
-  shortActions: { marginTop: spacing.xs },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 }));

@@ -6,6 +6,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CaptionedButton } from "@/components/media/CaptionedButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { PLAYBACK_SPEEDS, type PlaybackSpeed } from "@/domain/playback";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -16,7 +17,6 @@ import { spacing } from "@/theme";
 
 import { useFailureToast } from "../hooks/useFailureToast";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
-import { CaptionedButton } from "./CaptionedButton";
 
 /** The row of tools. `children` appear under it, except while the speed picker is open there. */
 export function ReviewTools({ children }: { children?: ReactNode }): ReactElement {

@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CaptionedButton } from "@/components/media/CaptionedButton";
 import type { IconSource } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { findNextMarker, findPreviousMarker } from "@/domain/markerNavigation";
@@ -19,7 +20,6 @@ import { selectSettings } from "@/store/settings/settingsSlice";
 import { spacing } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
-import { CaptionedButton } from "./CaptionedButton";
 import { PlayButton } from "./PlayButton";
 
 const SKIP_ICON_SIZE = 30;

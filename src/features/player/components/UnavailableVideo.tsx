@@ -62,7 +62,7 @@ export function UnavailableVideo(props: UnavailableNoticeProps): ReactElement {
   );
 
   return (
-    <Screen background="stage" edges={["top", "left", "right"]}>
+    <Screen background="stage">
       <PlayerHeader video={video} />
       <View style={styles.content}>
         <MarkerList

@@ -16,7 +16,7 @@ import { useFailureToast } from "../hooks/useFailureToast";
 import { useReview } from "../hooks/useReview";
 
 /** Equal to the height of the speed picker, which replaces this row without moving the dock. */
-const ROW_HEIGHT = 48;
+const ROW_HEIGHT = 50;
 
 export function VolumeControl(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { getToggleProps } from "@/components/ui/getToggleProps";
 import { Icon, type IconSource } from "@/components/ui/Icon";
-import { ScalePressable } from "@/components/ui/ScalePressable";
+import { ScalePressable, type ScalePressableProps } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
 import {
   type ColorName,
@@ -13,7 +13,9 @@ import {
   spacing,
 } from "@/theme";
 
-type CaptionedButtonProps = Omit<ComponentProps<typeof ScalePressable>, "children"> & {
+const ICON_SIZE = 22;
+
+type CaptionedButtonProps = Omit<ScalePressableProps, "children"> & {
   /** An icon, or a short value such as "1×". */
   icon: IconSource | string;
   caption: string;
@@ -43,15 +45,15 @@ export function CaptionedButton({
       aria-label={caption}
       haptic="selection"
       style={[styles.button, isSelected && styles.selected, style]}
-      {...(isSelected !== undefined && getToggleProps(isSelected))}
+      {...getToggleProps(isSelected)}
       {...pressableProps}
     >
       {typeof icon === "string" ? (
-        <Text variant="button" {...textProps}>
+        <Text variant="button" style={styles.value} {...textProps}>
           {icon}
         </Text>
       ) : (
-        <Icon icon={icon} size={22} color={contentColor} />
+        <Icon icon={icon} size={ICON_SIZE} color={contentColor} />
       )}
       <Text variant="micro" {...textProps}>
         {caption}
@@ -69,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.control,
     borderRadius: radii.md,
   },
+  value: { minHeight: ICON_SIZE },
   selected: { backgroundColor: colors.primaryTint },
 }));
