@@ -2,13 +2,13 @@ import { clamp } from "@/lib/clamp";
 
 import { buildCaptions, type Caption } from "./captions";
 import type { Drawing } from "./drawing";
-import type { FrameSize } from "./drawingGeometry";
 import { getHighlightRanges, getTotalDurationMs } from "./highlights";
 import type { NumberedMarker } from "./marker";
 import { DRAWING_DURATION_MS } from "./markerNavigation";
 import { joinNoteLines, type FormatMarkerName } from "./noteText";
 import type { TimeRange } from "./timeRange";
 import type { VideoMetadata } from "./video";
+import type { Size } from "./videoViewport";
 
 const BURN_IN_SIZE_LIMIT = { longSide: 1920, shortSide: 1080 };
 const HIGHLIGHTS_SIZE_LIMIT = { longSide: 1280, shortSide: 720 };
@@ -22,7 +22,7 @@ export type OverlayContent = { text: string; drawing: Drawing };
 export type Overlay = TimeRange & OverlayContent;
 
 /** `width` and `height` are the upright output size. */
-export type BurnPlan = FrameSize & {
+export type BurnPlan = Size & {
   /** The source ranges to concatenate, sorted and disjoint. */
   ranges: TimeRange[];
   /** Sorted and disjoint. A caption with a drawing has up to three. */
@@ -39,9 +39,9 @@ type PlanSource = {
 
 /** Scales `source` down, never up, to fit `limit`. H.264 requires even dimensions. */
 function getOutputSize(
-  { width, height }: FrameSize,
+  { width, height }: Size,
   limit: { longSide: number; shortSide: number },
-): FrameSize {
+): Size {
   const scale = Math.min(
     1,
     limit.longSide / Math.max(width, height),
@@ -72,7 +72,7 @@ function splitCaption({ startMs, endMs, markerTimeMs, lines, drawing }: Caption)
   ].filter((part) => part.startMs < part.endMs);
 }
 
-function buildPlan(size: FrameSize, ranges: TimeRange[], captions: readonly Caption[]): BurnPlan {
+function buildPlan(size: Size, ranges: TimeRange[], captions: readonly Caption[]): BurnPlan {
   const overlays = captions.flatMap(splitCaption).map((part) => ({
     ...part,
     startMs: getOutputTimeMs(part.startMs, ranges),

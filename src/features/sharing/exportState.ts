@@ -1,5 +1,5 @@
 import { getErrorCode } from "@/lib/CodedError";
-import { InsufficientSpaceError } from "@/store/exports/exportFiles";
+import { InsufficientSpaceError } from "@/services/freeSpace";
 import type { ExportOutput } from "@/store/exports/runExport";
 import { EXPORT_ERROR_CODES } from "@/store/exports/runExportJob";
 

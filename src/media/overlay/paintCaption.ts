@@ -1,6 +1,6 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
-import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import type { Graphics } from "@/services/graphics";
 import { stageColors } from "@/theme/palette";
 
@@ -17,7 +17,7 @@ const HORIZONTAL_PADDING_FACTOR = 0.8;
 const VERTICAL_PADDING_FACTOR = 0.35;
 const RADIUS_FACTOR = 0.55;
 
-function getCaptionLayout({ width, height }: FrameSize): TextLayout {
+function getCaptionLayout({ width, height }: Size): TextLayout {
   const { fontSizeRatio, maxLineCount } = height > width ? PORTRAIT_STYLE : LANDSCAPE_STYLE;
   const fontSize = Math.min(width, height) * fontSizeRatio;
   const inset = fontSize * (MARGIN_FACTOR + HORIZONTAL_PADDING_FACTOR);
@@ -25,7 +25,7 @@ function getCaptionLayout({ width, height }: FrameSize): TextLayout {
 }
 
 /** Returns whether `paintCaption` would end `text` with an ellipsis. */
-export function isCaptionTruncated(graphics: Graphics, text: string, frame: FrameSize): boolean {
+export function isCaptionTruncated(graphics: Graphics, text: string, frame: Size): boolean {
   // Skia does not report an overflow, so the text is laid out with one more line.
   const layout = getCaptionLayout(frame);
   const paragraph = layOutText(graphics, text, {
@@ -42,7 +42,7 @@ export function paintCaption(
   graphics: Graphics,
   canvas: SkCanvas,
   text: string,
-  frame: FrameSize,
+  frame: Size,
 ): void {
   const layout = getCaptionLayout(frame);
   const paragraph = layOutText(graphics, text, layout);

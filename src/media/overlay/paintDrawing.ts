@@ -1,7 +1,8 @@
 import type { PaintStyle, SkCanvas, StrokeCap, StrokeJoin } from "@shopify/react-native-skia";
 
 import type { Drawing } from "@/domain/drawing";
-import { buildDrawingGeometry, type AngleLabel, type FrameSize } from "@/domain/drawingGeometry";
+import { buildDrawingGeometry, type AngleLabel } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import type { Graphics } from "@/services/graphics";
 import { drawingColors, stageColors } from "@/theme/palette";
 
@@ -54,7 +55,7 @@ export function paintDrawing(
   graphics: Graphics,
   canvas: SkCanvas,
   drawing: Drawing,
-  { width, height }: FrameSize,
+  { width, height }: Size,
 ): void {
   const { strokes, labels, strokeWidth, outlineWidth } = buildDrawingGeometry(drawing, {
     width,

@@ -1,12 +1,12 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 
-import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import type { Graphics } from "@/services/graphics";
 
 /** Returns what `paint` draws on a transparent CPU surface. The caller disposes the image. */
 export function renderImage(
   { skia }: Graphics,
-  { width, height }: FrameSize,
+  { width, height }: Size,
   paint: (canvas: SkCanvas) => void,
 ): SkImage {
   const surface = skia.Surface.Make(width, height);

@@ -1,5 +1,5 @@
 import type { OverlayContent } from "@/domain/burnPlan";
-import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import type { Graphics } from "@/services/graphics";
 
 import { paintCaption } from "./paintCaption";
@@ -10,7 +10,7 @@ import { renderImage } from "./renderImage";
 export function renderOverlay(
   graphics: Graphics,
   { text, drawing }: OverlayContent,
-  frame: FrameSize,
+  frame: Size,
 ): Uint8Array {
   const image = renderImage(graphics, frame, (canvas) => {
     paintDrawing(graphics, canvas, drawing, frame);

@@ -1,7 +1,7 @@
 import { formatTimecode } from "@/domain/timecode";
 import { escapeMarkup } from "@/lib/escapeMarkup";
 import type { ReportFonts } from "@/services/sharing";
-import { lightColors } from "@/theme/palette";
+import { logoColors } from "@/theme/palette";
 
 import { buildReportStyles } from "./reportStyles";
 
@@ -23,11 +23,12 @@ export type ReportEntry = {
 
 type Report = { header: ReportHeader; entries: readonly ReportEntry[]; isPortrait: boolean };
 
+/** The geometry of `assets/logo.svg`, with rounded corners. */
 const LOGO_SVG = `<svg viewBox="0 0 1024 1024">
-  <rect width="1024" height="1024" rx="230" fill="${lightColors.primary}"/>
-  <rect x="196" y="772" width="632" height="44" rx="22" fill="${lightColors.primarySoft}"/>
-  <rect x="196" y="772" width="338" height="44" rx="22" fill="${lightColors.onPrimary}"/>
-  <path fill="${lightColors.marker}" fill-rule="evenodd"
+  <rect width="1024" height="1024" rx="260" fill="${logoColors.gradientEnd}"/>
+  <rect x="196" y="772" width="632" height="44" rx="22" fill="${logoColors.track}"/>
+  <rect x="196" y="772" width="338" height="44" rx="22" fill="${logoColors.progress}"/>
+  <path fill="${logoColors.pin}" fill-rule="evenodd"
     d="M512 186c-128 0-226 98-226 222 0 132 128 246 196 302a47 47 0 0 0 60 0c68-56 196-170 196-302
       0-124-98-222-226-222zM446 336c0-19 20-30 36-21l124 74c16 9 16 32 0 41l-124 74c-16 9-36-2-36-21z"/>
 </svg>`;

@@ -1,5 +1,4 @@
 import { buildFileName } from "@/domain/fileName";
-import { CodedError } from "@/lib/CodedError";
 import type { FileStorage } from "@/services/fileStorage";
 
 import type { ExportSource } from "./exportSource";
@@ -10,22 +9,6 @@ const TEMPORARY_DIRECTORY = "exports-temporary";
 
 /** The receiving app can still be reading a shared file after this app has been relaunched. */
 const OUTPUT_RETENTION_MS = 60 * 60 * 1000;
-
-export class InsufficientSpaceError extends CodedError<"insufficientSpace"> {
-  readonly requiredBytes: number;
-  readonly freeBytes: number;
-
-  constructor(requiredBytes: number, freeBytes: number) {
-    super("insufficientSpace", `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`);
-    this.requiredBytes = requiredBytes;
-    this.freeBytes = freeBytes;
-  }
-}
-
-export function assertFreeSpace(fileStorage: FileStorage, requiredBytes: number): void {
-  const freeBytes = fileStorage.getFreeBytes();
-  if (requiredBytes > freeBytes) throw new InsufficientSpaceError(requiredBytes, freeBytes);
-}
 
 /** Returns a path in the cache directory, such as "exports/Tuesday jazz - Maya - Highlights.mp4". */
 export function getOutputPath(

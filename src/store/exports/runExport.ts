@@ -1,5 +1,6 @@
 import type { ExportRequest } from "@/domain/exportRequest";
 import type { TaskOptions } from "@/services/common";
+import { assertFreeSpace } from "@/services/freeSpace";
 import { ServiceError, throwIfAborted } from "@/services/ServiceError";
 import type { Services } from "@/services/services";
 import type { SharedFileType } from "@/services/sharing";
@@ -8,7 +9,6 @@ import type { AppThunk } from "../types";
 import { checkVideoAvailability } from "../videos/availabilityThunks";
 import { retainVideoFile } from "../videos/galleryThunks";
 import {
-  assertFreeSpace,
   deleteExpiredOutputs,
   deleteTemporaryFiles,
   getOutputPath,

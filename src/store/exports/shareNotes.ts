@@ -3,9 +3,10 @@ import type { MarkerSelection } from "@/domain/exportRequest";
 import { formatMarkerCsv } from "@/domain/markerCsv";
 import { formatNotesAsText, type FormatMarkerName } from "@/domain/noteText";
 import { formatSrt, formatWebVtt } from "@/domain/subtitles";
+import { assertFreeSpace } from "@/services/freeSpace";
 
 import type { AppThunk } from "../types";
-import { assertFreeSpace, getOutputPath } from "./exportFiles";
+import { getOutputPath } from "./exportFiles";
 import { getExportSource, type ExportSource } from "./exportSource";
 
 export const NOTE_FILE_FORMATS = ["srt", "vtt", "csv"] as const;

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { VideoThumbnail } from "@/components/media/VideoThumbnail";
 import { Text } from "@/components/ui/Text";
-import type { FrameSize } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import type { Video } from "@/domain/video";
 import { useServices } from "@/store/hooks";
 import { getThumbnailUri } from "@/store/videos/videoUris";
@@ -11,7 +11,7 @@ import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 type ExportPreviewProps = { video: Video; caption: string | undefined };
 
-function getPreviewSize(video: FrameSize, window: FrameSize): FrameSize {
+function getPreviewSize(video: Size, window: Size): Size {
   const bounds =
     window.width > window.height
       ? { width: window.width * 0.38, height: window.height * 0.65 }

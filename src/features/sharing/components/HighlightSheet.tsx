@@ -12,8 +12,8 @@ import type { Video } from "@/domain/video";
 
 import { useHighlights } from "../hooks/useHighlights";
 import { useVideoAvailability } from "../hooks/useVideoAvailability";
+import { HighlightsCard } from "./HighlightsCard";
 import { HighlightSummary } from "./HighlightSummary";
-import { SoundSwitch } from "./SoundSwitch";
 
 type HighlightSheetProps = {
   video: Video;
@@ -48,10 +48,10 @@ export function HighlightSheet({
 
   return (
     <Sheet controller={sheet} title={t("sharing.moment.title")} footer={footer}>
-      {range && <HighlightSummary video={video} marker={marker} range={range} />}
-      {availability === "available" ? (
-        <SoundSwitch {...sound} />
-      ) : (
+      <HighlightsCard sound={sound}>
+        {range && <HighlightSummary video={video} marker={marker} range={range} />}
+      </HighlightsCard>
+      {availability !== "available" && (
         <Banner tone="warning" message={t(`sharing.noVideo.${availability}`)} />
       )}
     </Sheet>

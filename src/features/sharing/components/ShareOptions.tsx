@@ -1,6 +1,7 @@
 import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
@@ -9,12 +10,13 @@ import { getTotalDurationMs } from "@/domain/highlights";
 import { formatDuration } from "@/domain/timecode";
 import type { Video } from "@/domain/video";
 import { formatByteSize } from "@/i18n/formatters";
+import { spacing } from "@/theme";
 
 import type { ShareConditions } from "../getUnavailableReason";
 import { useHighlights } from "../hooks/useHighlights";
 import { ExportRow } from "./ExportRow";
+import { HighlightsCard } from "./HighlightsCard";
 import { ShareSection } from "./ShareSection";
-import { SoundSwitch } from "./SoundSwitch";
 
 type ShareOptionsProps = {
   video: Video;
@@ -39,6 +41,16 @@ export function ShareOptions({
   const videoId = video.id;
   const rowProps = { conditions, onExport };
 
+  const highlightsRow = (
+    <ExportRow
+      {...rowProps}
+      request={highlights.request}
+      subtitle={t("sharing.kinds.highlights.subtitle", {
+        duration: formatDuration(getTotalDurationMs(highlights.ranges)),
+      })}
+    />
+  );
+
   return (
     <>
       <ShareSection title={t("sharing.sections.notes")}>
@@ -57,14 +69,13 @@ export function ShareOptions({
         />
       </ShareSection>
       <ShareSection title={t("sharing.sections.video")}>
-        <ExportRow
-          {...rowProps}
-          request={highlights.request}
-          subtitle={t("sharing.kinds.highlights.subtitle", {
-            duration: formatDuration(getTotalDurationMs(highlights.ranges)),
-          })}
-        />
-        {hasMarkers && hasVideo && <SoundSwitch {...highlights.sound} />}
+        {hasMarkers && hasVideo ? (
+          <HighlightsCard sound={highlights.sound} style={styles.card}>
+            {highlightsRow}
+          </HighlightsCard>
+        ) : (
+          highlightsRow
+        )}
         <ExportRow
           {...rowProps}
           request={{ kind: "burnIn", videoId }}
@@ -87,3 +98,7 @@ export function ShareOptions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: -spacing.md, marginTop: spacing.sm },
+});

@@ -2,12 +2,12 @@ import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon";
 import VolumeOffIcon from "@hugeicons/core-free-icons/VolumeOffIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Switch } from "@/components/ui/Switch";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, radii, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import type { SoundChoice } from "../hooks/useHighlights";
 
@@ -17,13 +17,14 @@ export function SoundSwitch({
   onChange,
 }: SoundChoice): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const position = includeAudio ? "on" : "off";
   const color = includeAudio && hasOtherDictation ? "warningText" : "textMuted";
 
   return (
     <View style={styles.row}>
-      <Icon icon={includeAudio ? VolumeHighIcon : VolumeOffIcon} color={color} />
+      <View style={styles.icon}>
+        <Icon icon={includeAudio ? VolumeHighIcon : VolumeOffIcon} color={color} />
+      </View>
       <View style={styles.labels}>
         <Text variant="label">{t("sharing.sound.label")}</Text>
         <Text variant="caption" color={color} aria-live="polite">
@@ -39,15 +40,9 @@ export function SoundSwitch({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    backgroundColor: colors.screen,
-  },
-  labels: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
+  // The icon and the labels align with those of the `ListRow` above.
+  icon: { alignItems: "center", width: 44, marginRight: 14 },
+  labels: { flex: 1, marginRight: spacing.sm },
+});

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { StudentFilterChips } from "@/components/media/StudentFilterChips";
+import { MarkerFilterChips } from "@/components/media/MarkerFilterChips";
 import { Banner } from "@/components/ui/Banner";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/ToastProvider";
@@ -38,9 +38,6 @@ export function ShareScreen({
 
   const selection = { studentId: studentId ?? undefined };
   const selectedCount = filterMarkersByStudent(markers, studentId).length;
-  const countsByStudentId = Object.fromEntries(
-    students.map(({ id }) => [id, filterMarkersByStudent(markers, id).length]),
-  );
 
   function copySelectedNotes(): void {
     dispatch(copyNotes({ videoId, selection, formatMarkerName }))
@@ -55,13 +52,11 @@ export function ShareScreen({
 
   return (
     <Sheet controller={sheet} title={t("sharing.title")}>
-      <StudentFilterChips
-        students={students.filter(({ id }) => id === studentId || countsByStudentId[id] !== 0)}
+      <MarkerFilterChips
+        markers={markers}
+        students={students}
         selectedStudentId={studentId}
         onSelect={setStudentId}
-        countsByStudentId={countsByStudentId}
-        totalCount={markers.length}
-        inset={spacing.xl}
         style={styles.chips}
       />
       {availability === "available" && markers.length === 0 && (

@@ -1,5 +1,6 @@
 import type { Drawing } from "@/domain/drawing";
-import { buildDrawingGeometry, type FrameSize } from "@/domain/drawingGeometry";
+import { buildDrawingGeometry } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import { drawingColors } from "@/theme/palette";
 import { decodeImage } from "@test/decodeImage";
 import { loadTestGraphics } from "@test/fakes/graphics";
@@ -11,7 +12,7 @@ import { renderOverlay } from "../renderOverlay";
 const LANDSCAPE = { width: 1280, height: 720 };
 const PORTRAIT = { width: 720, height: 1280 };
 
-async function renderAndDecode(text: string, frame: FrameSize, drawing: Drawing = []) {
+async function renderAndDecode(text: string, frame: Size, drawing: Drawing = []) {
   return decodeImage(renderOverlay(await loadTestGraphics(), { text, drawing }, frame));
 }
 
