@@ -10,6 +10,7 @@ import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 import { SheetHeader } from "./SheetHeader";
 import { SheetScrollView } from "./SheetScrollView";
 import { useHardwareBack } from "./useHardwareBack";
+import { useIsSheetCovered } from "./useIsSheetCovered";
 import type { SheetController } from "./useSheet";
 import { useSheetMotion } from "./useSheetMotion";
 
@@ -43,6 +44,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCovered = useIsSheetCovered();
 
   const dismiss = onDismissRequest ?? controller.close;
   const motion = useSheetMotion(controller.isClosing, dismiss);
@@ -55,7 +57,8 @@ export function Sheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={dismiss}
       style={styles.overlay}

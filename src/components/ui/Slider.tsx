@@ -73,6 +73,7 @@ export function Slider({
     >
       <View aria-hidden>
         <NativeSlider
+          testID="native-slider"
           value={value}
           minimumValue={minimum}
           maximumValue={maximum}

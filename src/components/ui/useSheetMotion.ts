@@ -46,6 +46,7 @@ export function useSheetMotion(isClosing: boolean, onDismiss: () => void): Sheet
   }, [isClosing, dragOffset, openProgress]);
 
   const dragGesture = usePanGesture({
+    testID: "sheet-drag",
     activeOffsetY: spacing.sm,
     onUpdate: ({ translationY }) => {
       "worklet";
