@@ -1,7 +1,7 @@
 import { getErrorCode } from "@/lib/CodedError";
 import { logError } from "@/lib/logError";
 import { PackageError } from "@/media/package/PackageError";
-import { InsufficientSpaceError } from "@/store/exports/exportFiles";
+import { InsufficientSpaceError } from "@/services/freeSpace";
 
 export type ReceiveFailure =
   | { kind: "invalidPackage"; cause: PackageError["code"] }

@@ -2,7 +2,7 @@ import type { FileEntry } from "@zip.js/zip.js";
 
 import { CodedError } from "@/lib/CodedError";
 import type { TaskOptions } from "@/services/common";
-import type { FileStorage, ReadableFile } from "@/services/fileStorage";
+import type { ReadableFile } from "@/services/fileStorage";
 import { throwIfAborted } from "@/services/ServiceError";
 
 import { getStepOptions } from "../getStepOptions";
@@ -14,6 +14,7 @@ import {
   createFileStream,
   loadZip,
   MARKERS_ENTRY_NAME,
+  type PackageStorage,
   VIDEO_ENTRY_NAME,
 } from "./zip";
 
@@ -91,7 +92,7 @@ async function readMarkersFile(entry: FileEntry): Promise<MarkersFile> {
 async function extractEntry(
   entry: FileEntry,
   outputUri: string,
-  fileStorage: FileStorage,
+  fileStorage: PackageStorage,
   options: TaskOptions,
 ): Promise<void> {
   const { signal, onProgress } = getStepOptions(options, 0, COPY_END_PROGRESS);
@@ -125,7 +126,7 @@ async function extractEntry(
  */
 export async function openPackage(
   file: ReadableFile,
-  fileStorage: FileStorage,
+  fileStorage: PackageStorage,
 ): Promise<OpenedPackage> {
   const entries = await listFileEntries(file);
   const markersEntry = findEntry(entries, MARKERS_ENTRY_NAME);

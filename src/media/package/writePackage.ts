@@ -1,5 +1,5 @@
 import type { TaskOptions } from "@/services/common";
-import type { FileStorage, ReadableFile, WritableFile } from "@/services/fileStorage";
+import type { ReadableFile, WritableFile } from "@/services/fileStorage";
 import { throwIfAborted } from "@/services/ServiceError";
 
 import { getStepOptions } from "../getStepOptions";
@@ -9,6 +9,7 @@ import {
   createFileStream,
   loadZip,
   MARKERS_ENTRY_NAME,
+  type PackageStorage,
   VIDEO_ENTRY_NAME,
 } from "./zip";
 
@@ -45,7 +46,7 @@ async function writeArchive(
 /** Streams a package to `request.outputUri`. A rejection leaves no file there. */
 export async function writePackage(
   request: PackageRequest,
-  fileStorage: FileStorage,
+  fileStorage: PackageStorage,
   options: TaskOptions,
 ): Promise<void> {
   const checksumOptions = getStepOptions(options, 0, CHECKSUM_END_PROGRESS);

@@ -1,7 +1,7 @@
 import type * as ZipJs from "@zip.js/zip.js";
 
 import { CodedError } from "@/lib/CodedError";
-import type { ReadableFile, WritableFile } from "@/services/fileStorage";
+import type { FileStorage, ReadableFile, WritableFile } from "@/services/fileStorage";
 
 export const MARKERS_ENTRY_NAME = "markers.json";
 export const VIDEO_ENTRY_NAME = "video.mp4";
@@ -9,6 +9,11 @@ export const VIDEO_ENTRY_NAME = "video.mp4";
 const CHUNK_SIZE_BYTES = 1 << 20;
 
 type Zip = typeof ZipJs;
+
+export type PackageStorage = Pick<
+  FileStorage,
+  "computeCrc32" | "deleteEntry" | "openForReading" | "openForWriting"
+>;
 
 /** Evaluates zip.js on first use, which keeps it out of the app's start-up. */
 export async function loadZip(): Promise<Zip> {

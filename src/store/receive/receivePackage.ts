@@ -2,9 +2,9 @@ import { logError } from "@/lib/logError";
 import { openPackage } from "@/media/package/openPackage";
 import type { TaskOptions } from "@/services/common";
 import type { ReadableFile } from "@/services/fileStorage";
+import { assertFreeSpace } from "@/services/freeSpace";
 import { ServiceError, throwIfAborted } from "@/services/ServiceError";
 
-import { assertFreeSpace } from "../exports/exportFiles";
 import type { AppThunk } from "../types";
 import { type Delivery, findDelivery, saveDelivery } from "./deliveryHistory";
 import { importPackage } from "./importPackage";
