@@ -19,8 +19,8 @@ export function Logo({ size = 34 }: { size?: number }): ReactElement {
         </LinearGradient>
       </Defs>
       <Rect width={1024} height={1024} rx={260} fill={`url(#${gradientId})`} />
-      <Rect x={196} y={772} width={632} height={44} rx={22} fill={logoColors.track} />
-      <Rect x={196} y={772} width={338} height={44} rx={22} fill={logoColors.progress} />
+      <Path d="M218 794H806" stroke={logoColors.track} strokeWidth={44} strokeLinecap="round" />
+      <Path d="M218 794H512" stroke={logoColors.progress} strokeWidth={44} strokeLinecap="round" />
       <Path d={PIN_PATH} fill={logoColors.pin} fillRule="evenodd" />
     </Svg>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 import { SheetHeader } from "./SheetHeader";
 import { SheetScrollView } from "./SheetScrollView";
 import { useHardwareBack } from "./useHardwareBack";
+import { useIsLandscape } from "./useIsLandscape";
 import { useIsSheetCovered } from "./useIsSheetCovered";
 import type { SheetController } from "./useSheet";
 import { useSheetMotion } from "./useSheetMotion";
@@ -42,7 +43,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isCovered = useIsSheetCovered();
 
@@ -51,7 +52,7 @@ export function Sheet({
   useHardwareBack(dismiss);
 
   // A landscape keyboard leaves room for one input and the footer only.
-  const isHeaderHidden = isKeyboardVisible && windowSize.width > windowSize.height;
+  const isHeaderHidden = isKeyboardVisible && isLandscape;
   const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.lg);
 
   return (

@@ -22,6 +22,7 @@ import {
 } from "@/theme";
 
 import { Text } from "./Text";
+import { useIsLandscape } from "./useIsLandscape";
 
 type TextFieldProps = Omit<TextInputProps, "value" | "onChangeText" | "maxLength" | "style"> & {
   label: string;
@@ -61,6 +62,7 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const isLandscape = useIsLandscape();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = typography[textVariant];
 
@@ -105,6 +107,7 @@ export function TextField({
             { fontFamily, fontSize, textAlign: align },
             // On iOS, `lineHeight` moves the text of a single-line input off center.
             multiline === true && [styles.multilineInput, { lineHeight }],
+            multiline === true && isLandscape && styles.twoLineInput,
             isFocused && styles.focusedInput,
             error !== null && styles.invalidInput,
           ]}
@@ -145,6 +148,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.md,
     textAlignVertical: "top",
   },
+  // A taller input would scroll its caret behind a landscape keyboard.
+  twoLineInput: { minHeight: 74, maxHeight: 74 },
   focusedInput: { borderColor: colors.primary },
   invalidInput: { borderColor: colors.danger },
 }));

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/theme";
 
 import { Toast } from "./Toast";
 import { useActiveToast } from "./ToastProvider";
+import { useIsLandscape } from "./useIsLandscape";
 
 /**
  * Renders the current toast at the top of its parent, clear of the keyboard and the playback
@@ -14,10 +15,10 @@ import { useActiveToast } from "./ToastProvider";
 export function ToastHost(): ReactElement | null {
   const toast = useActiveToast();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   if (!toast) return null;
 
-  const headerHeight = width > height ? 0 : sizes.header;
+  const headerHeight = isLandscape ? 0 : sizes.header;
   return (
     <View style={[styles.host, { top: insets.top + headerHeight + spacing.lg }]}>
       <Toast key={toast.id} toast={toast} />

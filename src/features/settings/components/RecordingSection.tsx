@@ -2,6 +2,8 @@ import Video01Icon from "@hugeicons/core-free-icons/Video01Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { chooseResolution } from "@/domain/resolution";
+
 import { useSettingsForm } from "../hooks/useSettingsForm";
 import { useSupportedResolutions } from "../hooks/useSupportedResolutions";
 import { SegmentedRow } from "./SegmentedRow";
@@ -18,7 +20,7 @@ export function RecordingSection(): ReactElement {
       <SegmentedRow
         label={t("settings.recording.resolution")}
         options={resolutions.map((value) => ({ value, label: t(`recorder.resolutions.${value}`) }))}
-        value={form.values.resolution}
+        value={chooseResolution(form.values.resolution, resolutions)}
         onChange={(resolution) => form.saveChanges({ resolution })}
       />
       <SwitchRow

@@ -34,6 +34,7 @@ export function useVoiceTests(): VoiceTests {
   const navigation = useNavigation();
   const [state, setState] = useState<VoiceTestState>(IDLE_STATE);
   const levelDbfs = useSharedValue(-Infinity);
+  const runningTestName = state.status === "running" ? state.testName : null;
 
   const stopTest = useCallback(() => setState(IDLE_STATE), []);
   const failTest = useCallback<VoiceTests["failTest"]>(
@@ -48,6 +49,12 @@ export function useVoiceTests(): VoiceTests {
         if (lifecycleState === "background") stopTest();
       }),
     [device, stopTest],
+  );
+
+  // The user runs a test from across the room, without touching the screen.
+  useEffect(
+    () => (runningTestName ? device.keepScreenAwake() : undefined),
+    [device, runningTestName],
   );
 
   // The permission comes first because Android reports `background` while its prompt is open.
@@ -65,6 +72,5 @@ export function useVoiceTests(): VoiceTests {
     }
   }
 
-  const runningTestName = state.status === "running" ? state.testName : null;
   return { state, runningTestName, levelDbfs, startTest, stopTest, failTest };
 }

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
@@ -21,23 +21,25 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen edges={["top", "left", "right"]}>
-      <TabHeader title={t("settings.title")} />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <VoiceSection />
-        <RecordingSection />
-        <PlaybackSection />
-        <StudentsSection />
-        <AppearanceSection />
-        <AboutSection />
+      <ScrollView ref={scrollViewRef}>
+        <TabHeader title={t("settings.title")} />
+        <View style={styles.sections}>
+          <VoiceSection />
+          <RecordingSection />
+          <PlaybackSection />
+          <StudentsSection />
+          <AppearanceSection />
+          <AboutSection />
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  sections: {
     gap: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xl,
   },

@@ -1,4 +1,5 @@
 import { createTestStore } from "@test/createTestStore";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 import { startMicTest } from "../micTest";
 
@@ -51,7 +52,7 @@ describe("startMicTest", () => {
 
   it("calls onFailure when metering cannot start", async () => {
     const { audio, onFailure, startTest } = await setUpMicTest();
-    jest.spyOn(console, "warn").mockImplementation();
+    silenceWarnings();
     jest.spyOn(audio, "startMetering").mockRejectedValue(new Error("input is in use"));
 
     startTest();

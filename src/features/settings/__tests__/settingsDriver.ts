@@ -1,0 +1,20 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { advanceTime, renderApp } from "@test/renderApp";
+
+export async function selectTab(name: "Library" | "Settings") {
+  await fireEvent.press(screen.getByLabelText(name));
+  await advanceTime(0);
+}
+
+export async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await selectTab("Settings");
+  return app;
+}
+
+export async function adjustSlider(name: string, actionName: "increment" | "decrement") {
+  const slider = screen.getByRole("adjustable", { name });
+  await fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName } });
+  await advanceTime(0);
+}
