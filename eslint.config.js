@@ -48,6 +48,7 @@ const restrictedImports = [
     importNames: ["createAssetAsync", "saveToLibraryAsync"],
     message: "This function throws at run time; use Asset.create.",
   },
+  { name: "expo/fetch", message: "The app makes no network request." },
   { name: "react-native", importNames: ["Alert"], message: "Use ConfirmSheet." },
 ];
 
@@ -159,6 +160,13 @@ module.exports = defineConfig(
     files: ["src/**/*.{ts,tsx}"],
     ignores: ["src/theme/**", ...TEST_FILES],
     rules: { "no-restricted-syntax": ["error", ...restrictedSyntax, ...themeLiterals] },
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    // The app sends nothing, and iOS has no network permission that could enforce this.
+    rules: {
+      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket", "EventSource"],
+    },
   },
   {
     files: ["src/platform/**"],
