@@ -67,40 +67,38 @@ export function MarkerEditorSheet({
 
   return (
     <>
-      <View aria-hidden={isConfirmingDiscard} style={StyleSheet.absoluteFill}>
-        <Sheet
-          controller={sheet}
-          title={t("common.markerNumber", { number: marker.number })}
-          headerAction={headerAction}
-          footer={footer}
-          onDismissRequest={handleCancel}
-        >
-          <TimeField
-            text={draft.timeText}
-            error={draft.timeError}
-            hasSaveAttempt={editor.hasSaveAttempt}
-            onChangeText={draft.setTimeText}
-            onNudge={draft.nudgeTime}
-          />
-          <TextField
-            label={t("markerEditor.note")}
-            placeholder={t("markerEditor.notePlaceholder")}
-            value={draft.note}
-            maxCharacters={MAX_NOTE_LENGTH}
-            onChangeText={draft.setNote}
-            autoFocus={marker.note === ""}
-            hasCounter
-            multiline
-          />
-          <StudentTags
-            taggedIds={draft.studentIds}
-            newName={editor.newStudentName}
-            onTagChange={draft.setTag}
-            onNewNameChange={editor.setNewStudentName}
-            onNewNameSubmit={editor.handleAddStudent}
-          />
-        </Sheet>
-      </View>
+      <Sheet
+        controller={sheet}
+        title={t("common.markerNumber", { number: marker.number })}
+        headerAction={headerAction}
+        footer={footer}
+        onDismissRequest={handleCancel}
+      >
+        <TimeField
+          text={draft.timeText}
+          error={draft.timeError}
+          hasSaveAttempt={editor.hasSaveAttempt}
+          onChangeText={draft.setTimeText}
+          onNudge={draft.nudgeTime}
+        />
+        <TextField
+          label={t("markerEditor.note")}
+          placeholder={t("markerEditor.notePlaceholder")}
+          value={draft.note}
+          maxCharacters={MAX_NOTE_LENGTH}
+          onChangeText={draft.setNote}
+          autoFocus={marker.note === ""}
+          hasCounter
+          multiline
+        />
+        <StudentTags
+          taggedIds={draft.studentIds}
+          newName={editor.newStudentName}
+          onTagChange={draft.setTag}
+          onNewNameChange={editor.setNewStudentName}
+          onNewNameSubmit={editor.handleAddStudent}
+        />
+      </Sheet>
       {isConfirmingDiscard && (
         <ConfirmSheet
           title={t("markerEditor.discard.title")}
