@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import { sizes, spacing } from "@/theme";
 
 type ExportLayoutProps = { preview: ReactNode; footer: ReactNode; children: ReactNode };
 
 /** Places `preview` above `children` in portrait, and beside them in landscape. */
 export function ExportLayout({ preview, footer, children }: ExportLayoutProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <View style={styles.row}>
