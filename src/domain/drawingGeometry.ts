@@ -1,10 +1,9 @@
 import { clamp } from "@/lib/clamp";
 
 import type { Drawing, DrawingColor, DrawingTool } from "./drawing";
+import type { Point, Rect, Size } from "./videoViewport";
 
-export type FrameSize = { width: number; height: number };
-
-type GeometryOptions = FrameSize & {
+type GeometryOptions = Size & {
   isMirrored: boolean;
   /** The magnification that the caller applies. Strokes and labels grow by its square root. */
   zoomScale?: number;
@@ -19,7 +18,7 @@ export type AngleLabel = {
   fontSize: number;
   centerX: number;
   baselineY: number;
-  plate: { x: number; y: number; width: number; height: number; radius: number };
+  plate: Rect & { radius: number };
 };
 
 /** All values are in the unit of the frame size, with the origin at the frame's top left. */
@@ -31,8 +30,6 @@ export type DrawingGeometry = {
   outlineWidth: number;
 };
 
-type Point = { x: number; y: number };
-
 // Fractions of the frame's longer side, so that a drawing looks the same at every output size.
 const STROKE_WIDTH_RATIO = 0.0065;
 const FONT_SIZE_RATIO = 0.028;
@@ -40,9 +37,11 @@ const FONT_SIZE_RATIO = 0.028;
 // Multiples of the stroke width.
 const OUTLINE_WIDTH_FACTOR = 1.6;
 const ARROWHEAD_LENGTH_FACTOR = 4.5;
-const ARC_RADIUS_FACTOR = 4.5;
 
 const ARROWHEAD_SPREAD_RADIANS = Math.PI / 6;
+
+// Text in these colors has a contrast below 4.5 on the dark plate.
+const LOW_CONTRAST_COLORS: readonly DrawingColor[] = ["red", "blue"];
 
 function formatNumber(value: number): string {
   return String(Math.round(value * 100) / 100);
@@ -74,10 +73,6 @@ function buildPolylinePath(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join(" L")}`;
 }
 
-function buildArcCommand(radius: number, isClockwise: boolean, end: Point): string {
-  return `A${formatPoint({ x: radius, y: radius })} 0 0 ${isClockwise ? 1 : 0} ${formatPoint(end)}`;
-}
-
 /** Smooths the stroke: each point is the control point of a curve to the next midpoint. */
 function buildPenPath(start: Point, followingPoints: readonly Point[]): string {
   const curves = followingPoints.map((point, index) => {
@@ -101,44 +96,34 @@ function buildArrowPath(tail: Point, tip: Point, strokeWidth: number): string {
 
 function buildCirclePath(center: Point, edge: Point): string {
   const radius = getDistance(center, edge);
-  const left = translatePoint(center, Math.PI, radius);
-  const right = translatePoint(center, 0, radius);
-  const halves = [right, left].map((end) => buildArcCommand(radius, true, end));
-  return `M${formatPoint(left)} ${halves.join(" ")} Z`;
+  const left = formatPoint(translatePoint(center, Math.PI, radius));
+  const right = formatPoint(translatePoint(center, 0, radius));
+  const semicircleTo = `A${formatNumber(radius)} ${formatNumber(radius)} 0 0 1`;
+  return `M${left} ${semicircleTo} ${right} ${semicircleTo} ${left} Z`;
 }
 
-function buildAnglePath(start: Point, vertex: Point, end: Point, strokeWidth: number): string {
-  const shorterRayLength = Math.min(getDistance(vertex, start), getDistance(vertex, end));
-  const radius = Math.min(strokeWidth * ARC_RADIUS_FACTOR, shorterRayLength / 2);
-  const arcStart = translatePoint(vertex, getDirection(vertex, start), radius);
-  const arcEnd = translatePoint(vertex, getDirection(vertex, end), radius);
-  const arc = buildArcCommand(radius, getSweepRadians(start, vertex, end) > 0, arcEnd);
-  return `${buildPolylinePath([start, vertex, end])} M${formatPoint(arcStart)} ${arc}`;
-}
-
-/** Returns null for fewer than two points. An angle that lacks its second ray is a line. */
+/** Returns null for fewer than two points. */
 function buildShapePath(tool: DrawingTool, points: Point[], strokeWidth: number): string | null {
-  const [first, second, third] = points;
+  const [first, second] = points;
   if (!first || !second) return null;
 
   switch (tool) {
     case "pen":
       return buildPenPath(first, points.slice(1));
     case "line":
+    case "angle":
       return buildPolylinePath(points);
     case "arrow":
       return buildArrowPath(first, second, strokeWidth);
     case "circle":
       return buildCirclePath(first, second);
-    case "angle":
-      return third ? buildAnglePath(first, second, third, strokeWidth) : buildPolylinePath(points);
   }
 }
 
 /** Positions the label outside the angle, on its bisector, and inside the frame. */
 function buildAngleLabel(
   { color, points: [start, vertex, end] }: { color: DrawingColor; points: Point[] },
-  frame: FrameSize,
+  frame: Size,
   fontSize: number,
 ): AngleLabel | null {
   if (!start || !vertex || !end) return null;
@@ -157,7 +142,7 @@ function buildAngleLabel(
 
   return {
     text,
-    color,
+    color: LOW_CONTRAST_COLORS.includes(color) ? "white" : color,
     fontSize,
     centerX: x + width / 2,
     baselineY: y + height / 2 + fontSize * 0.36,

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import Svg, { G, Path, Rect, Text as SvgText } from "react-native-svg";
 
 import type { Drawing } from "@/domain/drawing";
-import { type AngleLabel, buildDrawingGeometry, type FrameSize } from "@/domain/drawingGeometry";
+import { type AngleLabel, buildDrawingGeometry } from "@/domain/drawingGeometry";
+import type { Size } from "@/domain/videoViewport";
 import { typography } from "@/theme";
 import { drawingColors, stageColors } from "@/theme/palette";
 
-type DrawingLayerProps = FrameSize & {
+type DrawingLayerProps = Size & {
   drawing: Drawing;
   isMirrored: boolean;
   zoomScale?: number;
@@ -19,6 +20,7 @@ function Label({ label }: { label: AngleLabel }): ReactElement {
     <G>
       <Rect {...bounds} rx={radius} fill={stageColors.stagePanel} />
       <SvgText
+        accessibilityLabel={label.text}
         x={label.centerX}
         y={label.baselineY}
         textAnchor="middle"
