@@ -35,7 +35,7 @@ export function getLoopRange(
   return { markerId: marker.id, ...getMarkerRange(marker.timeMs, leadInMs, durationMs) };
 }
 
-/** `startMs` is the landing point. A marker can be past `durationMs` after a relink. */
+/** Returns the range from the landing point to `LATE_TOLERANCE_MS` after the marker, inclusive. */
 export function getJumpRange(
   marker: NumberedMarker,
   leadInMs: number,

@@ -40,7 +40,7 @@ export function MarkerList({
   async function deleteWithUndo(marker: NumberedMarker): Promise<void> {
     await dispatch(deleteMarker(marker));
     showToast({
-      message: t("player.list.deleted", { number: marker.number }),
+      message: t("markerEditor.deleted", { number: marker.number }),
       action: {
         label: t("common.undo"),
         onPress: () => void dispatch(restoreMarker(marker)).catch(reportFailure),

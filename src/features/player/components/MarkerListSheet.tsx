@@ -5,13 +5,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { StudentFilterChips } from "@/components/media/StudentFilterChips";
+import { MarkerFilterChips } from "@/components/media/MarkerFilterChips";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSheet } from "@/components/ui/useSheet";
-import { filterMarkersByStudent, type NumberedMarker } from "@/domain/marker";
+import type { NumberedMarker } from "@/domain/marker";
 import { findCurrentMarker } from "@/domain/markerNavigation";
 import { spacing } from "@/theme";
 
@@ -40,9 +40,6 @@ export function MarkerListSheet({
   const currentMarkerId = usePlaybackSelector(
     (state) => findCurrentMarker(filter.markers, state)?.id,
   );
-  const countsByStudentId = Object.fromEntries(
-    filter.students.map(({ id }) => [id, filterMarkersByStudent(allMarkers, id).length]),
-  );
 
   function handleRowPress(marker: NumberedMarker): void {
     if (isCoveringVideo) sheet.closeThen(() => playMarker(marker));
@@ -69,11 +66,10 @@ export function MarkerListSheet({
         </View>
       }
     >
-      <StudentFilterChips
+      <MarkerFilterChips
+        markers={allMarkers}
         students={filter.students}
         selectedStudentId={filter.student?.id ?? null}
-        countsByStudentId={countsByStudentId}
-        inset={spacing.xl}
         style={styles.chips}
         onSelect={filter.selectStudent}
       />

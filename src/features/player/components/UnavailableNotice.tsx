@@ -50,14 +50,14 @@ export function UnavailableNotice({
   function requestAccess(): void {
     dispatch(restoreGalleryAccess())
       .then(() => dispatch(checkVideos([videoId])))
-      .catch((error: unknown) => reportFailure(error, t("player.unavailable.accessFailed")));
+      .catch((error: unknown) => reportFailure(error, t("library.availability.accessFailed")));
   }
 
   function startDownload(): void {
     setIsDownloading(true);
     dispatch(downloadVideo(videoId))
       .finally(() => setIsDownloading(false))
-      .catch((error: unknown) => reportFailure(error, t("player.unavailable.downloadFailed")));
+      .catch((error: unknown) => reportFailure(error, t("library.availability.downloadFailed")));
   }
 
   return (
@@ -79,17 +79,17 @@ export function UnavailableNotice({
             onPress={() => navigation.navigate("DeleteVideo", { videoId })}
           />
           <Button
-            label={t("player.unavailable.relink")}
+            label={t("library.availability.relink")}
             onPress={() => navigation.navigate("RelinkVideo", { videoId })}
           />
         </ButtonRow>
       )}
       {reason === "accessDenied" && (
-        <Button label={t("player.unavailable.allowAccess")} onPress={requestAccess} />
+        <Button label={t("library.availability.allowAccess")} onPress={requestAccess} />
       )}
       {reason === "inCloud" && (
         <Button
-          label={t("player.unavailable.download")}
+          label={t("library.availability.download")}
           isBusy={isDownloading}
           onPress={startDownload}
         />
