@@ -20,8 +20,10 @@ export function getStorageLevel(freeBytes: number): StorageLevel {
   return freeBytes < WARNING_FREE_BYTES ? "low" : "sufficient";
 }
 
-/** Estimates the recording time until storage is `full`, rounded down to whole minutes. */
+/** Estimates the time until storage is `full`, rounded down to 1 minute, or to 10 from an hour on. */
 export function estimateRecordableMs(freeBytes: number, resolution: Resolution): number {
   const usableBytes = Math.max(0, freeBytes - MIN_FREE_BYTES);
-  return Math.floor(usableBytes / BYTES_PER_MINUTE[resolution]) * MINUTE_MS;
+  const minutes = usableBytes / BYTES_PER_MINUTE[resolution];
+  const stepMinutes = minutes < 60 ? 1 : 10;
+  return Math.floor(minutes / stepMinutes) * stepMinutes * MINUTE_MS;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 
 import type { Camera, CameraCapabilities, CameraFacing, ViewfinderProps } from "@/services/camera";
 
@@ -64,9 +64,10 @@ export function createFakeCamera(fileStorage: FakeFileStorage) {
     };
   }
 
+  /** Layout effects run in the commit that adds or removes a native view. */
   function Viewfinder(props: ViewfinderProps) {
-    useEffect(() => setViewfinderProps(props));
-    useEffect(() => mountViewfinder(), []);
+    useLayoutEffect(() => setViewfinderProps(props));
+    useLayoutEffect(() => mountViewfinder(), []);
     return null;
   }
 

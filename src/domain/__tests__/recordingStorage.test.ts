@@ -16,6 +16,10 @@ describe("estimateRecordableMs", () => {
     expect(estimateRecordableMs(1300e6, "1080p")).toBe(9 * 60_000);
   });
 
+  it("rounds down to 10 minutes from one hour on", () => {
+    expect(estimateRecordableMs(27e9, "1080p")).toBe(200 * 60_000);
+  });
+
   it("returns 0 when storage is full", () => {
     expect(estimateRecordableMs(50e6, "720p")).toBe(0);
   });

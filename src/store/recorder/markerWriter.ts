@@ -60,8 +60,15 @@ export function createMarkerWriter(videoId: string): AppThunk<MarkerWriter> {
         const ensureMarker = async (): Promise<Marker> =>
           (marker ??= await insertMarker(timeMs, source));
         enqueueWrite(ensureMarker);
-        return (speech) =>
-          enqueueWrite(async () => dispatch(appendSpeech(await ensureMarker(), speech)));
+
+        let latestSpeech: Speech | undefined;
+        return (speech) => {
+          latestSpeech = speech;
+          enqueueWrite(async () => {
+            // Outdated writes are skipped, so that a slow disk does not delay the next marker.
+            if (speech === latestSpeech) await dispatch(appendSpeech(await ensureMarker(), speech));
+          });
+        };
       },
       waitForWrites: () => enqueueTask(() => Promise.resolve()),
     };

@@ -29,7 +29,7 @@ export type RecorderSession = Omit<RecordingController, "voice"> & {
 
 export function createRecorderSession(): AppThunk<RecorderSession> {
   return (dispatch, getState, { services: { audio, device, fileStorage, permissions } }) => {
-    const { voice, ...controller } = dispatch(createRecordingController());
+    const { voice, ...controller } = dispatch(createRecordingController(restartVoice));
     let isOpen = false;
     let isInBackground = false;
 
@@ -80,7 +80,7 @@ export function createRecorderSession(): AppThunk<RecorderSession> {
       logError("camera", error);
       controller.stopRecording("camera");
       // The viewfinder stays mounted until the camera has delivered its file.
-      if (selectIsRecording(getState())) return;
+      if (selectIsRecording(getState()) || !isOpen) return;
       voice.stop();
       dispatch(recorderChanged({ cameraStatus: "failed" }));
     }

@@ -23,7 +23,8 @@ export type RecordingController = {
   getElapsedMs: () => number;
 };
 
-export function createRecordingController(): AppThunk<RecordingController> {
+/** `onDiscard` is called when a recording ends with nothing to save and another one can start. */
+export function createRecordingController(onDiscard: () => void): AppThunk<RecordingController> {
   return (dispatch, getState, { services: { camera, device, fileStorage } }) => {
     let marking: Marking | undefined;
     let endedRecording: EndedRecording | undefined;
@@ -77,7 +78,7 @@ export function createRecordingController(): AppThunk<RecordingController> {
         const video = selectVideo(getState(), videoId);
         if (video?.status === "missing" && video.markerCount === 0) {
           await dispatch(deleteVideo(videoId));
-          if (sendEvent({ type: "discarded" })) voice.start();
+          if (sendEvent({ type: "discarded" })) onDiscard();
         } else {
           sendEvent({ type: "saved" });
           void dispatch(saveVideoToGallery(videoId));

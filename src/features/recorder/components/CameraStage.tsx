@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import { useAppSelector } from "@/store/hooks";
 import type { RecorderSession } from "@/store/recorder/recorderSession";
 import { selectRecording } from "@/store/recorder/recorderSlice";
 
 import { useCameraOptions } from "../hooks/useCameraOptions";
-import { useMarkerToasts } from "../hooks/useMarkerToasts";
 import { CameraPreview } from "./CameraPreview";
 import { EdgeShades } from "./EdgeShades";
 import { GridOverlay } from "./GridOverlay";
@@ -19,14 +19,12 @@ import { SavingOverlay } from "./SavingOverlay";
 export function CameraStage({ session }: { session: RecorderSession }): ReactElement {
   const options = useCameraOptions();
   const recording = useAppSelector(selectRecording);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const controlProps = { session, options, isLandscape };
   const { phase } = recording;
-  useMarkerToasts();
 
   return (
-    <Screen background="stage" edges={[]}>
+    <Screen background="stage" edges={[]} style={styles.stage}>
       <CameraPreview session={session} options={options} />
       {!isLandscape && <EdgeShades />}
       {options.isGridOn && <GridOverlay />}
@@ -37,3 +35,5 @@ export function CameraStage({ session }: { session: RecorderSession }): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stage: { overflow: "hidden" } });

@@ -62,7 +62,7 @@ export function LandscapeLayout(props: ControlLayoutProps): ReactElement {
         <View style={styles.notices}>{props.notices}</View>
         <View style={styles.shutterColumn}>
           <View style={styles.landscapeShutter}>{props.shutter}</View>
-          <View style={styles.shutterSide}>{props.bottomEnd}</View>
+          <View style={[styles.shutterSide, styles.bottomCorner]}>{props.bottomEnd}</View>
         </View>
       </View>
     </View>
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     width: MARK_BUTTON_SIZE,
     pointerEvents: "box-none",
   },
+  bottomCorner: { justifyContent: "flex-end" },
   shutterColumn: { alignItems: "center", pointerEvents: "box-none" },
   // The padding makes the top bar as tall as the control below, which centers the shutter.
   landscapeShutter: { flex: 1, justifyContent: "center", paddingTop: spacing.xxxl },

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { createThemedStyles, durations, spacing } from "@/theme";
@@ -24,10 +23,13 @@ export function MarkerFlash(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   edge: {
-    ...StyleSheet.absoluteFill,
-    borderWidth: spacing.md,
+    // Part of the border is off the screen, so that it also fills square corners.
+    position: "absolute",
+    inset: -spacing.xl,
+    borderWidth: spacing.xl + spacing.md,
+    borderRadius: 72,
     borderColor: colors.marker,
-    boxShadow: `inset 0 0 40px 8px ${colors.marker}`,
+    boxShadow: `inset 0 0 28px 12px ${colors.marker}`,
     pointerEvents: "none",
   },
 }));

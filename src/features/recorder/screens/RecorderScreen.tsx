@@ -13,6 +13,7 @@ import {
   PermissionRequestMessage,
   SaveFailedMessage,
 } from "../components/RecorderMessages";
+import { useMarkerToasts } from "../hooks/useMarkerToasts";
 import { useRecorderSession } from "../hooks/useRecorderSession";
 
 function RecorderContent({ session }: { session: RecorderSession }): ReactElement {
@@ -40,6 +41,7 @@ export function RecorderScreen({
 }: ReactNavigation.ScreenProps<"Recorder">): ReactElement {
   const session = useRecorderSession();
   const recording = useAppSelector(selectRecording);
+  useMarkerToasts();
 
   useEffect(() => {
     if (recording.phase === "saved") navigation.replace("Player", { videoId: recording.videoId });

@@ -2,7 +2,6 @@ import { createTestStore } from "@test/createTestStore";
 import type { CameraOutput } from "@test/fakes/fakeCamera";
 import type { FakeServices } from "@test/fakes/fakeServices";
 import { startTestRecording } from "@test/openRecorderSession";
-import { silenceWarnings } from "@test/silenceWarnings";
 
 import { recoverRecordings } from "../recoverRecordings";
 
@@ -65,11 +64,10 @@ describe("recoverRecordings", () => {
   });
 
   it("leaves a file that it cannot read for the next launch", async () => {
-    silenceWarnings();
     const { fileStorage, getVideo, services } = await crashDuringNote("playable");
     jest.spyOn(fileStorage, "openForReading").mockRejectedValueOnce(new Error("I/O error"));
 
-    await relaunchApp(services);
+    await expect(relaunchApp(services)).rejects.toThrow("I/O error");
     await relaunchApp(services);
 
     expect(await getVideo()).toMatchObject({ status: "ready" });

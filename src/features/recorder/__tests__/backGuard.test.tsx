@@ -1,0 +1,48 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { spyOnHardwareBack } from "@test/hardwareBack";
+import { openRecorder, startRecording } from "@test/openRecorder";
+import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
+
+async function pressBackDuringRecording() {
+  const pressHardwareBack = spyOnHardwareBack();
+  const app = await startRecording();
+  await advanceTime(1000);
+  await pressHardwareBack();
+  return app;
+}
+
+describe("Back", () => {
+  it("returns to the Library before a recording", async () => {
+    await openRecorder();
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "No videos yet" })).toBeOnTheScreen();
+  });
+
+  it("during a recording can be declined", async () => {
+    const { camera } = await pressBackDuringRecording();
+
+    await pressSheetButton("Keep going");
+
+    expect(camera.isRecording()).toBe(true);
+  });
+
+  it("during a recording saves it when confirmed", async () => {
+    await pressBackDuringRecording();
+
+    await pressSheetButton("Stop and save");
+
+    expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
+  });
+
+  it("stops asking when the recording ends by itself", async () => {
+    const { device, fileStorage } = await pressBackDuringRecording();
+    jest.spyOn(fileStorage, "moveFile").mockReturnValue(new Promise(() => undefined));
+
+    await act(() => device.emitLifecycleState("background"));
+
+    expect(screen.queryByText("Stop recording?")).not.toBeOnTheScreen();
+  });
+});
