@@ -23,7 +23,7 @@ type CaptionOptions = {
   leadInMs?: number;
 };
 
-/** Moves a time within `END_MARGIN_MS` of the end back, so that its caption has a duration. */
+/** Moves a time within `END_MARGIN_MS` of the end back, so that it has a frame to show. */
 export function getVisibleTimeMs(timeMs: number, durationMs: number): number {
   return Math.min(timeMs, Math.max(0, durationMs - END_MARGIN_MS));
 }

@@ -17,7 +17,7 @@ const ESTIMATED_BYTES_PER_MARKER = 300_000;
 const RENDERING_START_PROGRESS = 0.7;
 const PRINTING_START_PROGRESS = 0.9;
 
-export type ReportMarker = Omit<ReportEntry, "jpegBase64"> & { drawing: Drawing };
+type ReportMarker = Omit<ReportEntry, "jpegBase64"> & { frameTimeMs: number; drawing: Drawing };
 
 type ReportRequest = {
   header: ReportHeader;
@@ -52,7 +52,7 @@ async function buildEntries(
     getTemporaryUri(`frame-${marker.number}.jpg`);
   await frameExtractor.saveFrames(
     sourceUri,
-    markers.map((marker) => ({ timeMs: marker.timeMs, outputUri: getFrameUri(marker) })),
+    markers.map((marker) => ({ timeMs: marker.frameTimeMs, outputUri: getFrameUri(marker) })),
     {
       ...getStepOptions(options, 0, RENDERING_START_PROGRESS),
       maxWidth: isPortrait ? PORTRAIT_FRAME_WIDTH : LANDSCAPE_FRAME_WIDTH,

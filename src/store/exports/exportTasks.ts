@@ -1,4 +1,5 @@
 import { estimateOutputBytes, planBurnIn, planHighlights, type BurnPlan } from "@/domain/burnPlan";
+import { getVisibleTimeMs } from "@/domain/captions";
 import type { ExportRequest } from "@/domain/exportRequest";
 import { getNoteText, type FormatMarkerName } from "@/domain/noteText";
 import type { Video } from "@/domain/video";
@@ -89,6 +90,7 @@ function createReportTask(source: ExportSource, text: ExportText): ExportTask {
     markers: source.markers.map((marker) => ({
       number: marker.number,
       timeMs: marker.timeMs,
+      frameTimeMs: getVisibleTimeMs(marker.timeMs, video.durationMs),
       drawing: marker.drawing,
       note: getNoteText(marker, text.formatMarkerName),
       studentNames: students

@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
   },
-  column: { flex: 1, maxWidth: sizes.maxContentWidth },
-  content: { flexGrow: 1, justifyContent: "center", gap: spacing.lg, paddingBottom: spacing.lg },
+  column: { flex: 1, gap: spacing.md, maxWidth: sizes.maxContentWidth },
+  content: { flexGrow: 1, justifyContent: "center", gap: spacing.lg },
   sidePreview: { justifyContent: "center" },
-  topPreview: { marginBottom: spacing.lg },
+  topPreview: { marginBottom: spacing.sm },
 });

@@ -11,13 +11,18 @@ import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 type ExportPreviewProps = { video: Video; caption: string | undefined };
 
+// The largest fractions of the window that the preview takes beside or above the status.
+const SIDE_WIDTH_RATIO = 0.38;
+const SIDE_HEIGHT_RATIO = 0.7;
+const TOP_HEIGHT_RATIO = 0.34;
+
 function getPreviewSize(video: Size, window: Size): Size {
   const bounds =
     window.width > window.height
-      ? { width: window.width * 0.38, height: window.height * 0.65 }
+      ? { width: window.width * SIDE_WIDTH_RATIO, height: window.height * SIDE_HEIGHT_RATIO }
       : {
           width: Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.xl,
-          height: window.height * 0.34,
+          height: window.height * TOP_HEIGHT_RATIO,
         };
   const scale = Math.min(bounds.width / video.width, bounds.height / video.height);
   return { width: video.width * scale, height: video.height * scale };
@@ -52,10 +57,10 @@ export function ExportPreview({ video, caption }: ExportPreviewProps): ReactElem
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { alignSelf: "center", alignItems: "center", padding: spacing.md, borderRadius: radii.xl },
+  frame: { alignSelf: "center", alignItems: "center", padding: spacing.sm, borderRadius: radii.xl },
   plate: {
     maxWidth: "100%",
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
     backgroundColor: colors.stagePanel,

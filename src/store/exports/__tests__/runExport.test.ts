@@ -147,6 +147,18 @@ describe("runExport", () => {
     ]);
   });
 
+  it("takes a report's frame from inside the video for a marker past its end", async () => {
+    const { startExport, services } = await createExportHarness({
+      durationMs: 60_000,
+      markers: [{ timeMs: 75_000 }],
+    });
+    const saveFrames = jest.spyOn(services.frameExtractor, "saveFrames");
+
+    await startExport(createRequest("report"));
+
+    expect(saveFrames.mock.lastCall?.[1]).toMatchObject([{ timeMs: 59_500 }]);
+  });
+
   it("queues a job while another is running", async () => {
     const { startExport, services, database } = await createExportHarness();
     const pause = services.burner.pauseNextExport();
