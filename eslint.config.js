@@ -169,6 +169,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ["src/media/{overlay,report}/**"],
+    // Skia is imported as types only, so its enum members are numbers that TypeScript checks.
+    rules: { "@typescript-eslint/no-unsafe-enum-assignment": "off" },
+  },
+  {
     files: ["src/platform/**"],
     // `async` turns a synchronous native exception into a rejection.
     rules: { "@typescript-eslint/require-await": "off" },
