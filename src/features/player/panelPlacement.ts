@@ -9,7 +9,12 @@ export const LANDSCAPE_BAR_HEIGHT = 82;
 export const LANDSCAPE_PANEL_WIDTH = 290;
 
 /** In stage coordinates. `bounds` excludes the controls, so that the panel cannot cover them. */
-export type PanelPlacement = { width: number; defaultPosition: Point; bounds: Rect };
+export type PanelPlacement = {
+  width: number;
+  defaultPosition: Point;
+  bounds: Rect;
+  isOverPicture: boolean;
+};
 
 /** Under the picture, or over its lower edge if the picture fills the stage. */
 export function getPortraitPlacement(stageSize: Size, frame: Rect): PanelPlacement {
@@ -24,6 +29,7 @@ export function getPortraitPlacement(stageSize: Size, frame: Rect): PanelPlaceme
     width,
     defaultPosition: { x: (stageSize.width - width) / 2, y: frame.y + frame.height + spacing.lg },
     bounds,
+    isOverPicture: frame.height + PANEL_CLEARANCE > stageSize.height,
   };
 }
 
@@ -36,5 +42,6 @@ export function getLandscapePlacement(stageSize: Size, margins: EdgeInsets): Pan
     width: LANDSCAPE_PANEL_WIDTH,
     defaultPosition: { x: right, y: margins.top },
     bounds: { x: left, y: margins.top, width: right - left, height: bottom - margins.top },
+    isOverPicture: true,
   };
 }

@@ -4,7 +4,7 @@ import { createFakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
 import { configureVideoMock, getVideoPlayer } from "@test/mocks/expoVideo";
 import { openPlayer, PLAYER_VIDEO_ID } from "@test/openPlayer";
-import { advanceTime, pressButton } from "@test/renderApp";
+import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
 import { silenceWarnings } from "@test/silenceWarnings";
 import { scrubTimeline } from "@test/timeline";
 
@@ -93,7 +93,8 @@ describe("an unavailable video", () => {
   it("keeps its notes copyable", async () => {
     const { services } = await openPlayer({ video: { location: "none" } });
 
-    await pressButton("Copy as text");
+    await pressButton("Share");
+    await pressSheetButton("Copy as text");
 
     expect(services.sharing.clipboardText).toBe(
       "00:10.0 — left arm late\n00:20.0 — knees soft\n00:30.0 — spot the corner",

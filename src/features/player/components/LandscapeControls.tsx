@@ -94,7 +94,7 @@ export function LandscapeControls({
         <View style={styles.banner}>{banner}</View>
 
         <View style={styles.buttonColumn}>
-          <ShareButton variant="overVideo" />
+          <ShareButton videoId={video.id} studentId={filter.student?.id} variant="overVideo" />
           <IconButton
             icon={LeftToRightListBulletIcon}
             label={formatMarkerCount(filter.markers.length, allMarkers.length, t)}

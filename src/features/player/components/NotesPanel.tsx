@@ -22,19 +22,18 @@ type NotesPanelProps = {
   placement: PanelPlacement;
   /** Hides the panel without losing its position or its collapsed state. */
   isHidden: boolean;
-  /** Whether to show a hint while there is no current marker. */
-  isHintVisible: boolean;
 };
 
-export function NotesPanel({
-  placement,
-  isHidden,
-  isHintVisible,
-}: NotesPanelProps): ReactElement | null {
+export function NotesPanel({ placement, isHidden }: NotesPanelProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { filter } = useReview();
   const marker = usePlaybackSelector((state) => findCurrentMarker(filter.markers, state));
+  // A hint that covers the picture is shown only until the user starts watching.
+  const isHintVisible = usePlaybackSelector(
+    ({ positionMs, status }) =>
+      !placement.isOverPicture || (positionMs === 0 && status !== "playing"),
+  );
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isNoteScrollable, setIsNoteScrollable] = useState(false);
   const drag = usePanelDrag({

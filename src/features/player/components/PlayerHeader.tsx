@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { Video } from "@/domain/video";
 import { formatDateTime } from "@/i18n/formatters";
 
-type PlayerHeaderProps = { video: Video; trailing?: ReactNode };
+import { ShareButton } from "./ShareButton";
 
-export function PlayerHeader({ video, trailing }: PlayerHeaderProps): ReactElement {
+type PlayerHeaderProps = { video: Video; studentId?: string };
+
+export function PlayerHeader({ video, studentId }: PlayerHeaderProps): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -15,7 +17,7 @@ export function PlayerHeader({ video, trailing }: PlayerHeaderProps): ReactEleme
       title={video.title}
       subtitle={formatDateTime(video.createdAt)}
       onBack={() => navigation.goBack()}
-      trailing={trailing}
+      trailing={<ShareButton videoId={video.id} studentId={studentId} variant="plain" />}
     />
   );
 }

@@ -19,7 +19,6 @@ type PlayerStageProps = {
   player: VideoPlayer;
   layout: PlayerLayout;
   isListOpen: boolean;
-  areControlsVisible: boolean;
   onTap: () => void;
 };
 
@@ -49,7 +48,6 @@ export function PlayerStage({
   player,
   layout: { isLandscape, isShort, margins },
   isListOpen,
-  areControlsVisible,
   onTap,
 }: PlayerStageProps): ReactElement {
   const { video } = useReview();
@@ -71,7 +69,7 @@ export function PlayerStage({
           style={[styles.badges, { top: frame.y + spacing.sm }]}
         />
       )}
-      <NotesPanel placement={placement} isHidden={isListOpen} isHintVisible={areControlsVisible} />
+      <NotesPanel placement={placement} isHidden={isListOpen} />
     </View>
   );
 }

@@ -13,12 +13,11 @@ import { MarkerListSheet } from "./MarkerListSheet";
 import { PlayerHeader } from "./PlayerHeader";
 import { PlayerStage } from "./PlayerStage";
 import { PortraitDock } from "./PortraitDock";
-import { ShareButton } from "./ShareButton";
 import { VideoBanner } from "./VideoBanner";
 
 /** One tree serves both orientations, so that a rotation does not remount the video view. */
 export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement {
-  const { video, playback } = useReview();
+  const { video, playback, filter } = useReview();
   const layout = usePlayerLayout(video);
   const { isLandscape, markerListHeight } = layout;
   const [isListOpen, setIsListOpen] = useState(false);
@@ -35,13 +34,12 @@ export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement 
   return (
     <Screen background="stage" edges={isLandscape ? [] : ["top"]}>
       <View style={styles.content} aria-hidden={isListOpen}>
-        {!isLandscape && <PlayerHeader video={video} trailing={<ShareButton variant="plain" />} />}
+        {!isLandscape && <PlayerHeader video={video} studentId={filter.student?.id} />}
         {!isLandscape && !isListOpen && banner}
         <PlayerStage
           player={player}
           layout={layout}
           isListOpen={isListOpen}
-          areControlsVisible={overlay.isVisible}
           onTap={isLandscape ? overlay.handleStageTap : playback.togglePlaying}
         />
         {isLandscape ? (

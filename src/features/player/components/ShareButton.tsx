@@ -5,12 +5,15 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/IconButton";
 
-import { useReview } from "../hooks/useReview";
+type ShareButtonProps = {
+  videoId: string;
+  studentId: string | undefined;
+  variant: "plain" | "overVideo";
+};
 
-export function ShareButton({ variant }: { variant: "plain" | "overVideo" }): ReactElement {
+export function ShareButton({ videoId, studentId, variant }: ShareButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { video, filter } = useReview();
 
   return (
     <IconButton
@@ -18,9 +21,7 @@ export function ShareButton({ variant }: { variant: "plain" | "overVideo" }): Re
       label={t("player.share")}
       variant={variant}
       iconSize={22}
-      onPress={() =>
-        navigation.navigate("Share", { videoId: video.id, studentId: filter.student?.id })
-      }
+      onPress={() => navigation.navigate("Share", { videoId, studentId })}
     />
   );
 }

@@ -83,6 +83,8 @@ const useStyles = createThemedStyles((colors) => ({
     marginLeft: -ACTIVE_TICK_WIDTH / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.marker,
+    // Separates the tick from its neighbors on a dense timeline.
+    boxShadow: `0 0 0 2px ${colors.dock}`,
   },
   loop: {
     position: "absolute",
