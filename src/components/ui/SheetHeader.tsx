@@ -18,7 +18,7 @@ export function SheetHeader({ title, action, onClose }: SheetHeaderProps): React
         role="heading"
         variant="title"
         color="heading"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.title}
       >
@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.lg,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   closeButton: { marginRight: spacing.sm },
 });

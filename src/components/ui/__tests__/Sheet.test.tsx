@@ -1,9 +1,10 @@
 import "@/i18n";
 
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { spyOnHardwareBack } from "@test/hardwareBack";
 
 import { Button } from "../Button";
 import { ConfirmSheet } from "../ConfirmSheet";
@@ -41,11 +42,6 @@ async function pressScrim() {
   await fireEvent.press(screen.getByTestId("sheet-scrim", { includeHiddenElements: true }));
 }
 
-async function pressHardwareBack() {
-  const latestListener = jest.mocked(BackHandler).addEventListener.mock.lastCall?.[1];
-  await act(() => latestListener?.({ type: "hardwareBackPress", timeStamp: 0 }));
-}
-
 async function dragHeader(translationY: number, velocityY = 0) {
   await act(() =>
     fireGestureHandler(getByGestureTestId("sheet-drag"), [
@@ -56,17 +52,19 @@ async function dragHeader(translationY: number, velocityY = 0) {
   await advanceTime(0);
 }
 
+let pressHardwareBack: ReturnType<typeof spyOnHardwareBack>;
+
 const DISMISSALS = [
   ["the Close button", () => pressButton("Close")],
   ["a scrim press", pressScrim],
-  ["the hardware back button", pressHardwareBack],
+  ["the hardware back button", () => pressHardwareBack()],
   ["a long drag", () => dragHeader(120)],
   ["a fast drag", () => dragHeader(30, 1500)],
 ] as const;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(BackHandler, "addEventListener");
+  pressHardwareBack = spyOnHardwareBack();
 });
 
 describe("Sheet", () => {
