@@ -25,7 +25,8 @@ export async function decodeImage(bytes: Uint8Array | undefined) {
   /** Returns `#rrggbb` for an opaque pixel, otherwise `#rrggbbaa`. */
   const getColor = (x: number, y: number) => {
     const { red, green, blue, alpha } = getRgba(x, y);
-    return `#${Buffer.from(alpha === 255 ? [red, green, blue] : [red, green, blue, alpha]).toString("hex")}`;
+    const channels = alpha === 255 ? [red, green, blue] : [red, green, blue, alpha];
+    return `#${Buffer.from(channels).toString("hex")}`;
   };
 
   const words = new Uint32Array(Uint8Array.from(pixels).buffer);

@@ -19,7 +19,7 @@ const ESTIMATED_BITS_PER_PIXEL = 0.25;
 export type OverlayContent = { text: string; drawing: Drawing };
 
 /** Its range is in output time. */
-export type Overlay = TimeRange & OverlayContent;
+type Overlay = TimeRange & OverlayContent;
 
 /** `width` and `height` are the upright output size. */
 export type BurnPlan = Size & {

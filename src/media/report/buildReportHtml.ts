@@ -30,7 +30,8 @@ const LOGO_SVG = `<svg viewBox="0 0 1024 1024">
   <rect x="196" y="772" width="338" height="44" rx="22" fill="${logoColors.progress}"/>
   <path fill="${logoColors.pin}" fill-rule="evenodd"
     d="M512 186c-128 0-226 98-226 222 0 132 128 246 196 302a47 47 0 0 0 60 0c68-56 196-170 196-302
-      0-124-98-222-226-222zM446 336c0-19 20-30 36-21l124 74c16 9 16 32 0 41l-124 74c-16 9-36-2-36-21z"/>
+      0-124-98-222-226-222z
+      M446 336c0-19 20-30 36-21l124 74c16 9 16 32 0 41l-124 74c-16 9-36-2-36-21z"/>
 </svg>`;
 
 function buildHeaderHtml({ appName, heading, title, facts }: ReportHeader): string {
@@ -78,7 +79,9 @@ export function buildReportHtml(
       </head>
       <body>
         ${buildHeaderHtml(header)}
-        <main class="${isPortrait ? "portrait" : "landscape"}">${entries.map(buildEntryHtml).join("")}</main>
+        <main class="${isPortrait ? "portrait" : "landscape"}">
+          ${entries.map(buildEntryHtml).join("")}
+        </main>
       </body>
     </html>`;
 }

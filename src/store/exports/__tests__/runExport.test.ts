@@ -194,7 +194,8 @@ describe("runExport", () => {
   it("returns the output even if the job's row cannot be updated", async () => {
     const { startExport, services } = await createExportHarness();
     await services.sqlConnection.execute(
-      "CREATE TRIGGER reject_update BEFORE UPDATE ON export_jobs BEGIN SELECT RAISE(FAIL, 'full'); END",
+      `CREATE TRIGGER reject_update BEFORE UPDATE ON export_jobs
+       BEGIN SELECT RAISE(FAIL, 'full'); END`,
       [],
     );
     silenceWarnings();
