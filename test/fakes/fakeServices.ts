@@ -1,4 +1,5 @@
 import type { Services } from "@/services/services";
+import type { SqlConnection } from "@/services/sqlConnection";
 
 import { createFakeAudio } from "./fakeAudio";
 import { createFakeBurner } from "./fakeBurner";
@@ -17,8 +18,8 @@ import { createSqlConnection } from "./sqlConnection";
 export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 
 /** Returns the services of one simulated phone, each with the controls that tests need. */
-export async function createFakeServices() {
-  const sqlConnection = await createSqlConnection();
+export async function createFakeServices(connection?: SqlConnection) {
+  const sqlConnection = connection ?? (await createSqlConnection());
   const fileStorage = createFakeFileStorage();
   const permissions = createFakePermissions();
   const gallery = createFakeGallery(fileStorage, permissions);
