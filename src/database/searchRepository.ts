@@ -11,39 +11,54 @@ export type SearchRepository = {
   listMatches: (filter: SearchFilter, limit: number) => Promise<SearchMatch[]>;
 };
 
+type MatchConditions = { isMatchingMarker: SQL | undefined; isMatchingVideo: SQL | undefined };
+
 /** Uses `instr`, which unlike `LIKE` gives no character a special meaning. */
 function buildTermsCondition(column: SQLiteColumn, terms: readonly string[]): SQL | undefined {
   return and(...terms.map((term) => sql`instr(${column}, ${term}) > 0`));
 }
 
-export function createSearchRepository(orm: Orm): SearchRepository {
-  // Counts in the order of `MarkerRepository.listByVideo`.
+function buildTextConditions(orm: Orm, terms: readonly string[]): MatchConditions {
+  const isMatchingMarker = buildTermsCondition(markers.foldedNote, terms);
+  // For a rare term, one scan of all notes takes half the time of a lookup for each video.
+  const videoIds = orm
+    .selectDistinct({ id: markers.videoId })
+    .from(markers)
+    .where(isMatchingMarker);
+  const hasMatchingTitle = buildTermsCondition(videos.foldedTitle, terms);
+  return { isMatchingMarker, isMatchingVideo: or(hasMatchingTitle, inArray(videos.id, videoIds)) };
+}
+
+function buildStudentConditions(orm: Orm, studentId: string): MatchConditions {
+  const markerIds = orm
+    .select({ id: markerStudents.markerId })
+    .from(markerStudents)
+    .where(eq(markerStudents.studentId, studentId));
+  return {
+    isMatchingMarker: inArray(markers.id, markerIds),
+    isMatchingVideo: isNotNull(markers.id),
+  };
+}
+
+/** Counts in the order of `MarkerRepository.listByVideo`. */
+function buildMarkerNumber(orm: Orm): SQL<number> {
   const siblings = alias(markers, "siblings");
-  const markerNumber = orm
-    .select({ number: sql`count(*)` })
+  const isNotLater = sql`(${siblings.timeMs}, ${siblings.createdAt}, ${siblings}.rowid)
+    <= (${markers.timeMs}, ${markers.createdAt}, ${markers}.rowid)`;
+  const countQuery = orm
+    .select({ count: sql`count(*)` })
     .from(siblings)
-    .where(
-      and(
-        eq(siblings.videoId, markers.videoId),
-        sql`(${siblings.timeMs}, ${siblings.createdAt}, ${siblings}.rowid)
-          <= (${markers.timeMs}, ${markers.createdAt}, ${markers}.rowid)`,
-      ),
-    );
+    .where(and(eq(siblings.videoId, markers.videoId), isNotLater));
+  return sql<number>`${countQuery}`;
+}
 
-  function buildMarkerCondition(filter: SearchFilter): SQL | undefined {
-    if (filter.type === "text") return buildTermsCondition(markers.foldedNote, filter.terms);
-
-    const taggedMarkerIds = orm
-      .select({ id: markerStudents.markerId })
-      .from(markerStudents)
-      .where(eq(markerStudents.studentId, filter.studentId));
-    return inArray(markers.id, taggedMarkerIds);
-  }
-
+export function createSearchRepository(orm: Orm): SearchRepository {
   return {
     async listMatches(filter, limit) {
-      const hasMatchingTitle =
-        filter.type === "text" ? buildTermsCondition(videos.foldedTitle, filter.terms) : undefined;
+      const { isMatchingMarker, isMatchingVideo } =
+        filter.type === "text"
+          ? buildTextConditions(orm, filter.terms)
+          : buildStudentConditions(orm, filter.studentId);
       return orm
         .select({
           video: {
@@ -56,12 +71,12 @@ export function createSearchRepository(orm: Orm): SearchRepository {
             id: markers.id,
             timeMs: markers.timeMs,
             note: markers.note,
-            number: sql<number>`${markerNumber}`,
+            number: buildMarkerNumber(orm),
           },
         })
         .from(videos)
-        .leftJoin(markers, and(eq(markers.videoId, videos.id), buildMarkerCondition(filter)))
-        .where(and(ne(videos.status, "recording"), or(isNotNull(markers.id), hasMatchingTitle)))
+        .leftJoin(markers, and(eq(markers.videoId, videos.id), isMatchingMarker))
+        .where(and(ne(videos.status, "recording"), isMatchingVideo))
         .orderBy(desc(videos.createdAt), desc(videos.id), markers.timeMs)
         .limit(limit);
     },
