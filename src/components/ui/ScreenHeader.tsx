@@ -1,7 +1,7 @@
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 
 import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from "@/theme";
 
@@ -24,9 +24,17 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const [sideWidth, setSideWidth] = useState<number>(sizes.touchTarget);
+
+  // Both sides take the width of the wider one, which keeps the title centered.
+  function handleSideLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const measuredWidth = Math.floor(nativeEvent.layout.width);
+    setSideWidth((currentWidth) => Math.max(currentWidth, measuredWidth));
+  }
+
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View onLayout={handleSideLayout} style={[styles.side, { minWidth: sideWidth }]}>
         {onBack && (
           <IconButton
             icon={ArrowLeft01Icon}
@@ -60,7 +68,12 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      <View
+        onLayout={handleSideLayout}
+        style={[styles.side, styles.trailingSide, { minWidth: sideWidth }]}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -73,7 +86,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, flexDirection: "row", alignItems: "center", minWidth: sizes.touchTarget },
+  side: { flexDirection: "row", alignItems: "center" },
   trailingSide: { justifyContent: "flex-end" },
-  titles: { flexShrink: 1 },
+  titles: { flex: 1 },
 });
