@@ -47,6 +47,14 @@ describe("the notes panel", () => {
     expect(getNotesPanel().getByText("No markers yet")).toBeOnTheScreen();
   });
 
+  it("removes a hint that covers the picture once playback starts", async () => {
+    await openPlayer({ video: { width: 1080, height: 1920, markers: [] } });
+
+    await pressButton("Play");
+
+    expect(screen.queryByTestId("notes-panel")).toBeNull();
+  });
+
   it.each([
     { transcriptionState: "idle", text: "Add a note" },
     { transcriptionState: "failed", text: "Didn't catch that" },

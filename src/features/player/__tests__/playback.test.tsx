@@ -101,7 +101,7 @@ describe("Prev and Next", () => {
     expect(getVideoPlayer().seekTargetsMs).toEqual([10_000, 20_000]);
   });
 
-  it.each([true, false])("keep playing at %s", async (isPlaying) => {
+  it.each([true, false])("keep the play state when isPlaying is %s", async (isPlaying) => {
     await openPlayer();
     if (isPlaying) await pressButton("Play");
 

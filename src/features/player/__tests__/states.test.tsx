@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
 import { configureVideoMock, getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer, PLAYER_VIDEO_ID } from "@test/openPlayer";
+import { openPlayer, openVideoFromLibrary, PLAYER_VIDEO_ID } from "@test/openPlayer";
 import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
 import { silenceWarnings } from "@test/silenceWarnings";
 import { scrubTimeline } from "@test/timeline";
@@ -99,6 +99,16 @@ describe("an unavailable video", () => {
     expect(services.sharing.clipboardText).toBe(
       "00:10.0 — left arm late\n00:20.0 — knees soft\n00:30.0 — spot the corner",
     );
+  });
+
+  it("says that a recording that left no file could not be recovered", async () => {
+    const { database, relaunchApp } = await openPlayer({ video: { location: "none" } });
+    await database.videos.update(PLAYER_VIDEO_ID, { sizeBytes: 0 });
+
+    await relaunchApp();
+    await openVideoFromLibrary();
+
+    expect(screen.getByText("The video couldn’t be recovered")).toBeOnTheScreen();
   });
 
   it("plays after Relink", async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -32,11 +32,8 @@ export function TimelineMarks({ width }: { width: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { video, filter } = useReview();
-  const scale = useMemo(() => ({ width, durationMs: video.durationMs }), [width, video.durationMs]);
-  const tickPath = useMemo(
-    () => buildTickPath(getTickPositions(filter.markers, scale)),
-    [filter.markers, scale],
-  );
+  const scale = { width, durationMs: video.durationMs };
+  const tickPath = buildTickPath(getTickPositions(filter.markers, scale));
   const currentMarker = usePlaybackSelector((state) => findCurrentMarker(filter.markers, state));
   const loop = usePlaybackSelector((state) => state.loop);
   const canvasWidth = width + 2 * TICK_WIDTH;

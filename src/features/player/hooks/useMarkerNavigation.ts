@@ -26,6 +26,7 @@ export type MarkerNavigation = {
   jumpToNextMarker: () => void;
   skipBack: () => void;
   skipForward: () => void;
+  /** A loop starts `leadInSec` before its marker even while the lead-in toggle is off. */
   toggleLoop: () => void;
 };
 

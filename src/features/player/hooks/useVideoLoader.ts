@@ -3,8 +3,7 @@ import { useEffect, useState } from "react";
 import { logError } from "@/lib/logError";
 import { useAppDispatch, useServices } from "@/store/hooks";
 import { checkVideos } from "@/store/library/accessThunks";
-import { loadMarkers } from "@/store/markers/markerThunks";
-import { checkVideoAvailability } from "@/store/videos/availabilityThunks";
+import { loadVideoForReview } from "@/store/player/playerThunks";
 import { retainVideoFile } from "@/store/videos/galleryThunks";
 
 type LoadStatus = "loading" | "loaded" | "failed";
@@ -22,7 +21,7 @@ export function useVideoLoader(videoId: string): { status: LoadStatus; reload: (
 
   useEffect(() => {
     if (status !== "loading") return;
-    Promise.all([dispatch(checkVideoAvailability(videoId)), dispatch(loadMarkers(videoId))]).then(
+    dispatch(loadVideoForReview(videoId)).then(
       () => setStatus("loaded"),
       (error: unknown) => {
         logError("useVideoLoader", error);

@@ -16,6 +16,8 @@ import { createSeeker } from "./seeker";
 
 // Half the resolution of the time text, so that it skips no tenth of a second.
 const TIME_UPDATE_INTERVAL_SEC = 0.05;
+// Both platforms briefly report that they are not playing during a seek.
+const SYSTEM_PAUSE_DEBOUNCE_MS = 250;
 
 type ControlledPlayer = Pick<
   VideoPlayer,
@@ -62,8 +64,7 @@ export function createPlaybackController(
   const seeker = createSeeker(player);
   const listeners = new Set<() => void>();
   let state = INITIAL_PLAYBACK_STATE;
-  // Follows the event order; `player.status` can be ahead of the event that is being handled.
-  let isPlayerReady = false;
+  let systemPauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function dispatch(event: PlaybackEvent): void {
     state = transitionPlayback(state, event);
@@ -83,6 +84,7 @@ export function createPlaybackController(
   }
 
   function startPlayer(): void {
+    clearTimeout(systemPauseTimer);
     // Setting `playbackRate` starts a paused iOS player, so it is set only here.
     player.playbackRate = state.speed;
     player.play();
@@ -165,16 +167,18 @@ export function createPlaybackController(
   }
 
   function handleStatus(status: VideoPlayer["status"]): void {
-    isPlayerReady = status === "readyToPlay";
     if (status === "readyToPlay") dispatch({ type: "load" });
     if (status === "error") dispatch({ type: "fail" });
   }
 
   /** Follows a change by the system, such as a call or a headphone button; not one by buffering. */
   function handlePlayingChange({ isPlaying }: { isPlaying: boolean }): void {
-    if (state.isScrubbing || !isPlayerReady) return;
+    clearTimeout(systemPauseTimer);
     if (isPlaying && state.status === "paused") dispatch({ type: "play" });
-    if (!isPlaying && isAdvancing()) dispatch({ type: "pause", positionMs: state.positionMs });
+    if (isPlaying || !isAdvancing()) return;
+    systemPauseTimer = setTimeout(() => {
+      if (isAdvancing() && player.status === "readyToPlay") pause();
+    }, SYSTEM_PAUSE_DEBOUNCE_MS);
   }
 
   function handleTimeUpdate({ currentTime }: { currentTime: number }): void {
@@ -213,6 +217,7 @@ export function createPlaybackController(
     handleStatus(player.status);
 
     return () => {
+      clearTimeout(systemPauseTimer);
       seeker.cancelThrottledSeek();
       for (const subscription of subscriptions) subscription.remove();
     };
