@@ -5,15 +5,12 @@ import { openSqlConnection } from "@/platform/sqlConnection";
 import type { SqlConnection } from "@/services/sqlConnection";
 
 import { buildFileUri, deleteEntry, startFileServer } from "./browser/fileStore";
-import { libraryName } from "./browser/libraryName";
+import { libraryName, libraryStorage } from "./browser/library";
 import { acquireTabLock } from "./browser/tabLock";
 import { seedDemoLibrary } from "./demo/seedDemoLibrary";
 
 const DATABASE_NAME = `${libraryName}.db`;
 const INSTALLED_KEY = `installed/${libraryName}`;
-
-// The empty library is reinstalled in each new tab, but not on a reload.
-const flagStorage = libraryName === "empty" ? sessionStorage : localStorage;
 
 let tabLock: Promise<void> | undefined;
 
@@ -38,14 +35,14 @@ export async function openPreviewConnection(): Promise<SqlConnection> {
   tabLock ??= acquireTabLock();
   await Promise.all([tabLock, startFileServer()]);
 
-  if (flagStorage.getItem(INSTALLED_KEY) === null) {
+  if (libraryStorage.getItem(INSTALLED_KEY) === null) {
     await installLibrary();
-    flagStorage.setItem(INSTALLED_KEY, "true");
+    libraryStorage.setItem(INSTALLED_KEY, "true");
   }
   return openSqlConnection(DATABASE_NAME);
 }
 
 export function reinstallLibrary(): void {
-  flagStorage.removeItem(INSTALLED_KEY);
+  libraryStorage.removeItem(INSTALLED_KEY);
   location.reload();
 }

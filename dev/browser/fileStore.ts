@@ -1,6 +1,6 @@
 import type { FileEntry } from "@/services/fileStorage";
 
-import { libraryName } from "./libraryName";
+import { libraryName } from "./library";
 
 type RootDirectory = "documents" | "cache" | "gallery" | "inbox";
 

@@ -49,7 +49,7 @@ export const DEMO_VIDEOS: DemoVideo[] = [
         drawing: [buildShape("angle", "yellow", [0.525, 0.66], [0.592, 0.75], [0.587, 0.885])],
       },
       { timeMs: 30_400, source: "voice", note: "Priya, lovely line here" },
-      { timeMs: 36_100, source: "tap", note: "Everyone lands on five, not after it" },
+      { timeMs: 38_100, source: "tap", note: "Everyone lands on five, not after it" },
       { timeMs: 42_500, source: "voice", note: "Jonah and Priya, eyes to the corner" },
       { timeMs: 48_200, source: "voice", note: "Jonah, much better arms" },
       { timeMs: 55_700, source: "playback", note: "Start from this phrase next week" },

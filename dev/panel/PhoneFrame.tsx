@@ -4,6 +4,8 @@ import ScreenRotationIcon from "@hugeicons/core-free-icons/ScreenRotationIcon";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { Logo } from "@/components/ui/Logo";
+
 import { APP_FRAME_ID } from "../browser/hostWindow";
 import { PanelButton } from "./PanelButton";
 import { usePhoneState } from "./usePhoneState";
@@ -31,7 +33,13 @@ export function PhoneFrame(): ReactElement {
   return (
     <main className="phone-column">
       <div style={{ width: width * scale, height: height * scale }}>
-        <div className="phone" data-landscape={isLandscape} style={{ width, height, scale }}>
+        <div
+          className="phone"
+          data-landscape={isLandscape}
+          style={{ width, height, transform: `scale(${scale})` }}
+        >
+          {/* The splash screen: the iframe is transparent until the app renders. */}
+          <Logo size={96} />
           <iframe id={APP_FRAME_ID} title="Floornote" src={location.href} />
         </div>
       </div>

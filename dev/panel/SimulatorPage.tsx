@@ -5,7 +5,7 @@ import { type ReactElement, useEffect } from "react";
 import { Logo } from "@/components/ui/Logo";
 import { loadFonts } from "@/theme";
 
-import { libraryName } from "../browser/libraryName";
+import { libraryName } from "../browser/library";
 import { reinstallLibrary } from "../installation";
 import { ConditionsSection } from "./ConditionsSection";
 import { PhoneFrame } from "./PhoneFrame";

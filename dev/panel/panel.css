@@ -17,6 +17,7 @@
     13px/20px Poppins_400Regular,
     sans-serif;
 }
+
 :where(.simulator-page) :where(h1, h2, p, pre, strong, button, input, select) {
   margin: 0;
   padding: 0;
@@ -25,26 +26,32 @@
   color: inherit;
   font: inherit;
 }
+
 :where(.simulator-page) :where(h1, h2, strong) {
   color: var(--heading);
   font-family: var(--semibold);
 }
+
 :where(.simulator-page) :where(a, button) {
   color: var(--primary);
   font-family: var(--semibold);
   text-decoration: none;
   cursor: pointer;
 }
+
 :where(.simulator-page) p {
   color: #535a68;
 }
+
 .simulator-page :is(a, button):hover {
   filter: brightness(0.96);
 }
+
 .simulator-page button:disabled {
   opacity: 0.5;
   cursor: default;
 }
+
 .simulator-page :focus-visible {
   outline: 2px solid #1976d2;
   outline-offset: 2px;
@@ -61,20 +68,24 @@
   overflow-y: auto;
   scrollbar-width: thin;
 }
+
 .panel header {
   display: flex;
   align-items: center;
   gap: 12px;
 }
+
 .panel h1 {
   font:
     22px/26px Poppins_700Bold,
     sans-serif;
 }
+
 .panel h2 {
   font-size: 15px;
   line-height: 22px;
 }
+
 .panel section {
   display: grid;
   gap: 8px;
@@ -83,11 +94,13 @@
   background: #fff;
   box-shadow: 0 1px 4px #0f172a14;
 }
+
 .panel footer {
   display: flex;
   justify-content: space-between;
   padding: 0 16px;
 }
+
 .panel label {
   display: flex;
   align-items: center;
@@ -102,6 +115,7 @@
   justify-content: space-between;
   gap: 8px;
 }
+
 .panel-grid {
   display: grid;
   grid-template-columns: 1fr 1fr;
@@ -122,28 +136,34 @@
   border-radius: 12px;
   white-space: nowrap;
 }
+
 .panel-button,
 .panel select,
 .panel form input {
   border: 1px solid var(--border);
   background: #fff;
 }
+
 .panel-button[aria-pressed="true"] {
   border-color: var(--primary);
   background: var(--primary-tint);
 }
+
 .panel select {
   color: var(--primary);
   font-family: var(--semibold);
 }
+
 .panel form input {
   flex: 1;
 }
+
 .phrase-button {
   background: var(--primary-tint);
   color: inherit;
   font: inherit;
 }
+
 .primary-button {
   padding: 0 20px;
   background: var(--primary);
@@ -159,6 +179,7 @@
   background: radial-gradient(circle, #fff 7px, transparent 8px) left / 20px no-repeat #8b90a0;
   transition: background 120ms;
 }
+
 .panel [role="switch"]:checked {
   background-color: #1976d2;
   background-position: right;
@@ -171,12 +192,14 @@
   color: #065f46;
   font-family: var(--semibold);
 }
+
 .settings-notice {
   padding: 8px 12px;
   border-radius: 12px;
   background: #fef3c7;
   color: #92400e;
 }
+
 .shared-item {
   display: grid;
   gap: 2px;
@@ -185,6 +208,7 @@
   background: var(--muted-surface);
   overflow-wrap: anywhere;
 }
+
 .shared-item pre {
   max-height: 100px;
   overflow-y: auto;

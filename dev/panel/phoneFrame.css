@@ -5,6 +5,7 @@
   gap: 26px;
   padding-top: 12px;
 }
+
 .phone-controls {
   display: flex;
   align-items: center;
@@ -13,6 +14,8 @@
 
 .phone {
   position: relative;
+  display: grid;
+  place-content: center;
   border-radius: 50px;
   background: #0b0d14;
   box-shadow:
@@ -21,8 +24,9 @@
     0 24px 56px 4px #0f172a47;
   transform-origin: top left;
 }
+
 .phone iframe {
-  display: block;
+  position: absolute;
   width: 100%;
   height: 100%;
   border: 0;
@@ -34,16 +38,20 @@
 .phone::after {
   content: "";
   position: absolute;
+  z-index: 1;
   border-radius: 16px;
   pointer-events: none;
 }
+
 .phone::before {
   inset: 11px calc(50% - 54px) calc(100% - 41px);
   background: #000;
 }
+
 .phone[data-landscape="true"]::before {
   inset: calc(50% - 54px) calc(100% - 41px) calc(50% - 54px) 11px;
 }
+
 .phone::after {
   inset: calc(100% - 13px) calc(50% - 67px) 8px;
   background: #8b90a0;
@@ -54,6 +62,7 @@
 [data-inside-phone-frame] [style*="safe-area-inset"] {
   padding: 47px 0 34px !important;
 }
+
 @media (orientation: landscape) {
   [data-inside-phone-frame] [style*="safe-area-inset"] {
     padding: 0 47px 21px !important;

@@ -21,8 +21,7 @@ function Label({ label }: { label: AngleLabel }): ReactElement {
       <Rect {...bounds} rx={radius} fill={stageColors.stagePanel} />
       <SvgText
         accessibilityLabel={label.text}
-        x={label.centerX}
-        y={label.baselineY}
+        transform={`translate(${label.centerX} ${label.baselineY})`}
         textAnchor="middle"
         fontFamily={typography.label.fontFamily}
         fontSize={label.fontSize}

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Shape } from "@/domain/drawing";
 import { performGesture } from "@test/gestures";
+import { spyOnHardwareBack } from "@test/hardwareBack";
 import { configureVideoMock, getVideoPlayer } from "@test/mocks/expoVideo";
 import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
 import { silenceWarnings } from "@test/silenceWarnings";
@@ -106,7 +107,7 @@ describe("the tools", () => {
     { name: "Line", tool: "line", points: [start, end] },
     { name: "Arrow", tool: "arrow", points: [start, end] },
     { name: "Circle", tool: "circle", points: [start, end] },
-  ])("store a $name drag as fractions of the frame", async ({ name, tool, points }) => {
+  ])("store a drag with $name as fractions of the frame", async ({ name, tool, points }) => {
     const { readStoredDrawing } = await openDrawingScreen();
 
     await pressButton(name);
@@ -256,5 +257,17 @@ describe("Cancel", () => {
 
     expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
     expect(await readStoredDrawing()).toEqual([STORED_LINE]);
+  });
+});
+
+describe("Android's back button", () => {
+  it("asks before discarding changes", async () => {
+    const pressHardwareBack = spyOnHardwareBack();
+    await openDrawingScreen();
+    await dragThrough(START, END);
+
+    await pressHardwareBack();
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 });

@@ -35,11 +35,11 @@ export function DrawingCanvas({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isMirrored } = video;
-  const { player, status } = usePausedFrame(video, timeMs);
+  const { player, hasLoaded, hasFailed } = usePausedFrame(video, timeMs);
   const viewport = useVideoViewport(video);
   const drawGesture = useDrawGesture(viewport, isMirrored, onEvent);
 
-  if (status === "failed") {
+  if (hasFailed) {
     return (
       <EmptyState
         icon={VideoOffIcon}
@@ -68,13 +68,13 @@ export function DrawingCanvas({
         {/* The draft has its own layer so that a drag does not render the finished shapes again. */}
         {draftShape && <DrawingLayer drawing={[draftShape]} {...layerProps} />}
       </VideoStage>
-      {status === "loading" ? (
+      {hasLoaded ? (
+        <DrawingHint editor={editor} />
+      ) : (
         <View style={[styles.loading, { left: x, top: y, width, height }]}>
           <Skeleton height={height} radius={0} style={StyleSheet.absoluteFill} />
           <ActivityIndicator aria-label={t("drawing.loading")} color={colors.onStage} />
         </View>
-      ) : (
-        <DrawingHint editor={editor} />
       )}
     </View>
   );

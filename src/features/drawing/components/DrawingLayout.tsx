@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import {
   type EditorEvent,
   type EditorState,
@@ -24,8 +25,7 @@ type DrawingLayoutProps = {
 /** Puts the controls in a dock under the canvas, or on both sides of it in landscape. */
 export function DrawingLayout({ editor, onEvent, children }: DrawingLayoutProps): ReactElement {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
 
   const toolPicker = (
