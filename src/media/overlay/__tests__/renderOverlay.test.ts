@@ -138,7 +138,7 @@ describe("a drawing", () => {
     const angle: Drawing = [
       {
         tool: "angle",
-        color: "blue",
+        color: "yellow",
         points: [
           { x: 0.5, y: 0.3 },
           { x: 0.5, y: 0.7 },
@@ -154,6 +154,6 @@ describe("a drawing", () => {
         image.getColor(plate.x + offset, plate.y + plate.height / 2),
       ),
     );
-    expect(centerRowColors).toContain(drawingColors.blue);
+    expect(centerRowColors).toContain(drawingColors.yellow);
   });
 });
