@@ -7,6 +7,7 @@ const SILENCE_TIMEOUT_MS = 1500;
 
 type NoteContent = {
   firstPosition: number;
+  windowEndMs: number;
   words: readonly HeardWord[];
   /** Whether the engine stopped listening at some time during the capture. */
   isInterrupted: boolean;
@@ -17,11 +18,7 @@ type NoteContent = {
  * the engine can still correct them, and the last one can turn out to begin a wake phrase.
  */
 export type NoteCapture = NoteContent &
-  (
-    | { phase: "capturing"; windowEndMs: number }
-    | { phase: "revising"; endedAtMs: number }
-    | { phase: "closed" }
-  );
+  ({ phase: "capturing" } | { phase: "revising"; endedAtMs: number } | { phase: "closed" });
 
 export type NoteCaptureEvent =
   /** `words` are all recent words that are not part of a wake phrase. */
@@ -54,6 +51,12 @@ export function getNoteDeadlineMs(capture: NoteCapture): number | null {
 export function getTranscriptionState(capture: NoteCapture): TranscriptionState {
   if (capture.phase === "capturing") return "capturing";
   return capture.isInterrupted && capture.words.length === 0 ? "failed" : "done";
+}
+
+/** Returns null if nothing was said. The speech of a failed note can fill its whole window. */
+export function getSpeechEndMs(capture: NoteCapture): number | null {
+  if (getTranscriptionState(capture) === "failed") return capture.windowEndMs;
+  return capture.words.at(-1)?.heardAtMs ?? null;
 }
 
 export function transitionNoteCapture(capture: NoteCapture, event: NoteCaptureEvent): NoteCapture {

@@ -39,5 +39,5 @@ export function isTranscriptReset(
     const onlyRepeatsWords = commonCount === nextKeys.length;
     return isUnrelated || (onlyRepeatsWords && nextKeys.length <= FIRST_RESULT_WORD_COUNT);
   }
-  return isUnrelated && previousKeys.length > FIRST_RESULT_WORD_COUNT;
+  return isUnrelated && Math.max(previousKeys.length, nextKeys.length) > FIRST_RESULT_WORD_COUNT;
 }

@@ -4,6 +4,7 @@ describe("isTranscriptReset", () => {
   it.each([
     ["clip note left arm", "late", 1000],
     ["clip note left arm", "late on turn", 0],
+    ["drop a pin", "knees soft on landing", 0],
     ["clip note", "knees", 1000],
     ["clip note left arm", "clip", 1000],
     ["clip note arms on the turn", "on the beat", 1000],

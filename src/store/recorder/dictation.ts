@@ -2,6 +2,7 @@ import type { TranscriptionState } from "@/domain/marker";
 import {
   createNoteCapture,
   getNoteDeadlineMs,
+  getSpeechEndMs,
   getTranscriptionState,
   type NoteCapture,
   type NoteCaptureEvent,
@@ -16,8 +17,8 @@ import { recorderChanged } from "./recorderSlice";
 export type DictatedNote = {
   text: string;
   transcriptionState: TranscriptionState;
-  /** On the monotonic clock; null for a blank note. */
-  lastWordAtMs: number | null;
+  /** On the monotonic clock; null if nothing was said. */
+  speechEndMs: number | null;
 };
 
 export type Dictation = { sendEvent: (event: NoteCaptureEvent) => void };
@@ -26,7 +27,7 @@ function getDictatedNote(capture: NoteCapture): DictatedNote {
   return {
     text: joinSpokenWords(capture.words),
     transcriptionState: getTranscriptionState(capture),
-    lastWordAtMs: capture.words.at(-1)?.heardAtMs ?? null,
+    speechEndMs: getSpeechEndMs(capture),
   };
 }
 

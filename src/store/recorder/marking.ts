@@ -38,11 +38,11 @@ export function startMarking(videoId: string): AppThunk<Marking> {
       dictation?.sendEvent({ type: "nextNote", position });
       const writeSpeech = writer.writeMarker(timeMs, source);
       dictation = dispatch(
-        startDictation(position, ({ text, transcriptionState, lastWordAtMs }) => {
+        startDictation(position, ({ text, transcriptionState, speechEndMs }) => {
           const range =
-            lastWordAtMs === null
+            speechEndMs === null
               ? null
-              : { startMs: timeMs, endMs: getVideoTimeMs(clock, lastWordAtMs) };
+              : { startMs: timeMs, endMs: getVideoTimeMs(clock, speechEndMs) };
           writeSpeech({ text, transcriptionState, range });
         }),
       );

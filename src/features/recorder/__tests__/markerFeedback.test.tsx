@@ -60,7 +60,7 @@ describe("a new marker", () => {
     await pressButton("Add marker");
     await pressButton("Add marker");
 
-    expect(screen.getByText("Merged with marker 1 at 00:02")).toBeOnTheScreen();
+    expect(screen.getByText("Merged with marker 1")).toBeOnTheScreen();
   });
 });
 
@@ -83,7 +83,7 @@ describe("the note bar", () => {
     expect(screen.queryByText("Listening for note…")).not.toBeOnTheScreen();
   });
 
-  it("gives way to a message when the note fails", async () => {
+  it("is replaced by a message when the note fails", async () => {
     const { speak, speechEngine } = await startRecording();
     await speak("clip note");
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
 import { useIsLandscape } from "@/components/ui/useIsLandscape";
@@ -24,7 +23,7 @@ export function CameraStage({ session }: { session: RecorderSession }): ReactEle
   const { phase } = recording;
 
   return (
-    <Screen background="stage" edges={[]} style={styles.stage}>
+    <Screen background="stage" edges={[]}>
       <CameraPreview session={session} options={options} />
       {!isLandscape && <EdgeShades />}
       {options.isGridOn && <GridOverlay />}
@@ -35,5 +34,3 @@ export function CameraStage({ session }: { session: RecorderSession }): ReactEle
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stage: { overflow: "hidden" } });

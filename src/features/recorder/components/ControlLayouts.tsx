@@ -54,7 +54,7 @@ export function LandscapeLayout(props: ControlLayoutProps): ReactElement {
   return (
     <View style={[styles.overlay, styles.landscape, padding]}>
       <View style={styles.topBar}>
-        <View style={styles.topGroup}>{props.topStart}</View>
+        <View style={[styles.topGroup, styles.besideToast]}>{props.topStart}</View>
         <View style={styles.topGroup}>{props.topEnd}</View>
       </View>
       <View style={styles.landscapeBody}>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   // Equal minimum widths center `topCenter`. On a narrow screen the end gives up its width first.
   topStart: { minWidth: 112 },
   topEnd: { flexBasis: 112, flexShrink: 1, justifyContent: "flex-end" },
+  besideToast: { flexWrap: "wrap", maxWidth: "35%" },
   notices: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   shutterRow: {
     flexDirection: "row",

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { createThemedStyles, durations, spacing } from "@/theme";
@@ -23,13 +24,10 @@ export function MarkerFlash(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   edge: {
-    // Part of the border is off the screen, so that it also fills square corners.
-    position: "absolute",
-    inset: -spacing.xl,
-    borderWidth: spacing.xl + spacing.md,
-    borderRadius: 72,
+    ...StyleSheet.absoluteFill,
+    borderWidth: spacing.sm,
     borderColor: colors.marker,
-    boxShadow: `inset 0 0 28px 12px ${colors.marker}`,
+    boxShadow: `inset 0 0 24px 20px ${colors.marker}`,
     pointerEvents: "none",
   },
 }));

@@ -146,6 +146,15 @@ describe("a note", () => {
     },
   );
 
+  it("that fails counts its whole window as dictation", async () => {
+    const { speechEngine, getMarkers } = await startTestRecording();
+
+    await speechEngine.speak("clip note");
+    speechEngine.failSession("unsupported");
+
+    expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 0, endMs: 6800 } }]);
+  });
+
   it("keeps the words heard before a call", async () => {
     const { speechEngine, getMarkers } = await startTestRecording();
 
