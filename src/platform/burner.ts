@@ -1,9 +1,8 @@
-import { VideoBurner } from "@modules/floornote-native";
-
 import { logError } from "@/lib/logError";
 import type { Burner, BurnRequest } from "@/services/burner";
 import type { TaskOptions } from "@/services/common";
 import { ServiceError, type ServiceErrorCode, throwIfAborted } from "@/services/ServiceError";
+import { VideoBurner } from "@modules/floornote-native";
 
 const SERVICE_CODES_BY_NATIVE_CODE = new Map<unknown, ServiceErrorCode>([
   ["ERR_EXPORT_CANCELLED", "cancelled"],

@@ -12,6 +12,11 @@ const MAX_MARKER_COUNT = 10_000;
 
 const wholeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0), v.transform(Math.round));
 
+const singleLineSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace(/\p{Cc}+/gu, " ").trim()),
+);
+
 const versionSchema = v.object({ format: v.number() });
 const markerListSchema = v.object({ markers: v.array(v.unknown()) });
 
@@ -26,7 +31,7 @@ const markerSchema = v.object({
 
 const markersFileSchema = v.object({
   format: v.literal(FORMAT_VERSION),
-  title: v.nullish(v.pipe(v.string(), v.trim()), ""),
+  title: v.nullish(singleLineSchema, ""),
   durationMs: v.nullish(wholeNumberSchema, 0),
   width: v.nullish(wholeNumberSchema, 0),
   height: v.nullish(wholeNumberSchema, 0),

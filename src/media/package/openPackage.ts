@@ -32,7 +32,7 @@ export type OpenedPackage = {
   extractVideo: (outputUri: string, options: TaskOptions) => Promise<void>;
 };
 
-function convertZipError(cause: unknown): CodedError {
+function convertZipError(cause: unknown): Error {
   return cause instanceof CodedError
     ? cause
     : new PackageError("damagedArchive", "zip.js cannot read the archive", { cause });

@@ -46,6 +46,10 @@ describe("decodeMarkersFile", () => {
     expect(decodeMarker({ timeMs: 1000, note })?.note).toBe("");
   });
 
+  it("replaces a line break in the title with a space", () => {
+    expect(decodeText(createMarkersJson({ title: "Tuesday\r\njazz" })).title).toBe("Tuesday jazz");
+  });
+
   it("rounds a fractional timeMs", () => {
     expect(decodeMarker({ timeMs: 102_299.99 })?.timeMs).toBe(102_300);
   });
