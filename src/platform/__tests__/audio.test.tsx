@@ -44,7 +44,7 @@ describeOn("ios", () => {
 });
 
 it("reports a call in progress", async () => {
-  nativeModules.audioCaptureStatus = "call";
+  system.audioCaptureStatus = "call";
 
   expect(await audio.getCaptureStatus()).toBe("call");
 });

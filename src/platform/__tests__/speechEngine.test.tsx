@@ -115,7 +115,7 @@ describe("start", () => {
         interimResults: true,
         maxAlternatives: 1,
         contextualStrings: ["clip note", "Maya"],
-        iosCategory: expect.anything() as unknown,
+        iosCategory: expect.anything(),
         volumeChangeEventOptions: { enabled: true, intervalMillis: 100 },
       },
     ]);

@@ -1,6 +1,5 @@
 import { crc32 } from "node:zlib";
 
-import type { AudioCaptureStatus } from "@/services/audio";
 import type { BurnRequest } from "@/services/burner";
 import type * as NativeModules from "@modules/floornote-native";
 import { createEmitter } from "@test/fakes/emitter";
@@ -10,9 +9,9 @@ import { disk, getDiskFile, getParentPath, toPath, writeDiskFile } from "./disk"
 import { cameraHardware } from "./expoCamera";
 import { mediaLibrary } from "./expoMediaLibrary";
 import { createMockState, createNativeError } from "./mockSupport";
+import { system } from "./system";
 
 export const nativeModules = createMockState(() => ({
-  audioCaptureStatus: "active" as AudioCaptureStatus,
   areRecordingHapticsEnabled: false,
   pathsExcludedFromBackup: new Set<string>(),
   /** `overlayImages` are the contents of the overlay files at the time of the call. */
@@ -56,7 +55,7 @@ export const CaptureDevice: typeof NativeModules.CaptureDevice = {
   async enableHapticsDuringRecording() {
     nativeModules.areRecordingHapticsEnabled = true;
   },
-  getAudioCaptureStatus: async () => nativeModules.audioCaptureStatus,
+  getAudioCaptureStatus: async () => system.audioCaptureStatus,
 };
 
 export const VideoBurner: typeof NativeModules.VideoBurner = {

@@ -2,13 +2,18 @@ import { Platform } from "react-native";
 
 export const IS_IOS = Platform.OS === "ios";
 
-/** Returns an object whose properties are reset before each test. */
+const resetFunctions: (() => void)[] = [];
+
+/** Returns an object whose properties `resetMockDevice` restores. */
 export function createMockState<State extends object>(createState: () => State): State {
   const state = createState();
-  beforeEach(() => {
-    Object.assign(state, createState());
-  });
+  resetFunctions.push(() => Object.assign(state, createState()));
   return state;
+}
+
+/** Restores the state of a fresh install. */
+export function resetMockDevice(): void {
+  for (const resetState of resetFunctions) resetState();
 }
 
 /** Returns an error in the shape with which an Expo module rejects. */

@@ -2,8 +2,10 @@
 // state is reset before each test.
 import { randomUUID as mockRandomUUID } from "node:crypto";
 
-import { IS_IOS as mockIsIos } from "./mockSupport";
+import { IS_IOS as mockIsIos, resetMockDevice } from "./mockSupport";
 import { system as mockSystem } from "./system";
+
+beforeEach(resetMockDevice);
 
 jest.mock("@modules/floornote-native", () => jest.requireActual<object>("./floornoteNative"));
 jest.mock("expo-asset", () => jest.requireActual<object>("./expoAsset"));
@@ -21,9 +23,10 @@ jest.mock("expo-speech-recognition", () => jest.requireActual<object>("./expoSpe
 jest.mock("expo-sqlite", () => jest.requireActual<object>("./expoSqlite"));
 jest.mock("expo-video-thumbnails", () => jest.requireActual<object>("./expoVideoThumbnails"));
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual<object>("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
+jest.mock("@react-native-async-storage/async-storage", () => ({
+  getItem: async (key: string) => mockSystem.preferences.get(key) ?? null,
+  setItem: async (key: string, value: string) => mockSystem.preferences.set(key, value),
+}));
 jest.mock("@expo-google-fonts/poppins/400Regular", () => ({
   Poppins_400Regular: "@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf",
 }));
@@ -42,6 +45,7 @@ jest.mock("expo-device", () => ({
     return mockIsIos ? null : mockSystem.androidApiLevel;
   },
 }));
+jest.mock("expo-font", () => ({ loadAsync: () => Promise.resolve() }));
 jest.mock("expo-haptics", () => ({
   ImpactFeedbackStyle: { Light: "light", Medium: "medium" },
   NotificationFeedbackType: { Success: "success", Error: "error" },
