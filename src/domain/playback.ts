@@ -81,7 +81,7 @@ export function transitionPlayback(state: PlaybackState, event: PlaybackEvent): 
 
 /**
  * Returns a time in the frame that is `frameCount` frames from the one at `positionMs`. It is the
- * first whole millisecond after the frame's start, because Android truncates a seek to milliseconds.
+ * first whole millisecond after the frame's start, because Android truncates a seek target.
  */
 export function getFrameStepTime(
   positionMs: number,

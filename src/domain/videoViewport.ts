@@ -57,7 +57,7 @@ export function clampZoom({ scale, offsetX, offsetY }: Zoom, frame: Rect, stageS
   };
 }
 
-/** Multiplies the scale by `factor`, keeping the part of the picture at `focalPoint` in position. */
+/** Multiplies the scale by `factor`, keeping the picture fixed at `focalPoint`. */
 export function scaleZoom(zoom: Zoom, factor: number, focalPoint: Point, frame: Rect): Zoom {
   "worklet";
   const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_SCALE);

@@ -22,7 +22,7 @@ export type MockVideoOptions = {
   seekOffsetMs: number;
 };
 
-export type MockVideoThumbnail = {
+type MockVideoThumbnail = {
   requestedTime: number;
   actualTime: number;
   width: number;

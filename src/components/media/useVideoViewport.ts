@@ -22,7 +22,7 @@ export type VideoViewport = {
   onLayout: (event: LayoutChangeEvent) => void;
 };
 
-/** Holds the geometry of a `VideoStage`. Until its first layout, the stage has the window's size. */
+/** Holds the geometry of a `VideoStage`, which has the window's size until its first layout. */
 export function useVideoViewport({ width, height }: Size, bottomClearance = 0): VideoViewport {
   const windowSize = useWindowDimensions();
   const [stageSize, setStageSize] = useState({

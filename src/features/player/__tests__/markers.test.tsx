@@ -49,7 +49,10 @@ describe("Add marker", () => {
     await pressButton("Add marker");
 
     expect(screen.getByDisplayValue("00:20.0")).toBeOnTheScreen();
-    expect(screen.getByText("Marker 2 is already here")).toBeOnTheScreen();
+    // The modal editor hides the toast from queries; a screen reader gets an announcement.
+    expect(
+      screen.getByText("Marker 2 is already here", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it("treats a double press as one", async () => {
@@ -61,7 +64,7 @@ describe("Add marker", () => {
     await advanceTime(0);
 
     expect(await database.markers.listByVideo(PLAYER_VIDEO_ID)).toHaveLength(4);
-    expect(screen.queryByText(/already here/)).toBeNull();
+    expect(screen.queryByText(/already here/, { includeHiddenElements: true })).toBeNull();
   });
 
   it("reports a failed save", async () => {
@@ -200,7 +203,7 @@ describe("a student filter", () => {
     expect(screen.getByRole("button", { name: /^Maya/, selected: true })).toBeOnTheScreen();
   });
 
-  it("is on, at the chosen marker, for a note opened from the student's list in the Library", async () => {
+  it("is on, at its marker, for a note opened from a student's list", async () => {
     await openFilteredPlayer();
     await pressButton("Back");
 

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import { radii, sizes, spacing } from "@/theme";
 
 const FRAME_ASPECT_RATIO = 16 / 9;
@@ -15,8 +16,8 @@ const TRANSPORT_BUTTON_SIZES = [36, 36, 60, 36, 36];
 export function PlayerSkeleton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const isPortrait = height >= width;
+  const { width } = useWindowDimensions();
+  const isPortrait = !useIsLandscape();
 
   return (
     <Screen background="stage">

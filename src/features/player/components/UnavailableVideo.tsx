@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import type { Marker } from "@/domain/marker";
 import { useMarkers } from "@/store/markers/useMarkers";
 import { sizes, spacing } from "@/theme";
 
-import { usePlayerLayout } from "../hooks/usePlayerLayout";
 import { MarkerList } from "./MarkerList";
 import { PlayerHeader } from "./PlayerHeader";
 import { UnavailableNotice, type UnavailableNoticeProps } from "./UnavailableNotice";
@@ -21,7 +21,7 @@ export function UnavailableVideo(props: UnavailableNoticeProps): ReactElement {
   const navigation = useNavigation();
   const markers = useMarkers(video.id);
   const hasMarkers = markers.length > 0;
-  const hasTwoColumns = usePlayerLayout(video).isLandscape && hasMarkers;
+  const hasTwoColumns = useIsLandscape() && hasMarkers;
 
   function openEditor(marker: Marker): void {
     navigation.navigate("MarkerEditor", { videoId: video.id, markerId: marker.id });

@@ -20,7 +20,7 @@ type VideoBannerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Explains an automatic stop, then a failed gallery save. One at a time leaves room for the video. */
+/** Explains an automatic stop, then a failed gallery save: one at a time, to leave room. */
 export function VideoBanner({
   isGalleryFailureDismissed,
   onDismissGalleryFailure,

@@ -6,7 +6,7 @@ import { logError } from "@/lib/logError";
 
 type ReportFailure = (error: unknown, message?: string) => void;
 
-/** Returns a rejection handler that logs the error and shows `message`, by default a failed save. */
+/** Returns a handler that logs an error and shows `message`, by default that of a failed save. */
 export function useFailureToast(): ReportFailure {
   const { t } = useTranslation();
   const showToast = useToast();

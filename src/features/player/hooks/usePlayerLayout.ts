@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsLandscape } from "@/components/ui/useIsLandscape";
 import { fitFrame, type Size } from "@/domain/videoViewport";
 import { sizes, spacing } from "@/theme";
 
@@ -20,7 +21,7 @@ export type PlayerLayout = {
 export function usePlayerLayout(videoSize: Size): PlayerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const stageAboveList = fitFrame(
     videoSize,
     { width, height: height * MAX_STAGE_RATIO_ABOVE_LIST },
