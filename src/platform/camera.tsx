@@ -34,6 +34,8 @@ export function createCamera(fileStorage: FileStorage): Camera {
         ref={attachView}
         style={StyleSheet.absoluteFill}
         mode="video"
+        // On iOS this keeps a landscape recording upright under the system's rotation lock.
+        responsiveOrientationWhenOrientationLocked
         facing={props.facing}
         videoQuality={props.resolution}
         mute={props.isMuted}

@@ -4,9 +4,9 @@ import {
   type ImagePickerOptions,
 } from "expo-image-picker";
 
+import { VideoFileError } from "@/media/VideoFileError";
 import type { FileStorage } from "@/services/fileStorage";
 import type { PickedVideo } from "@/services/gallery";
-import { ServiceError } from "@/services/ServiceError";
 
 import { detectStorageFull } from "./storageFull";
 
@@ -20,7 +20,7 @@ const PICKER_OPTIONS: ImagePickerOptions = {
 };
 
 /** The iOS and Android codes for a file that has no readable video track. */
-const NO_VIDEO_TRACK_CODES: readonly unknown[] = [
+const UNREADABLE_VIDEO_CODES: readonly unknown[] = [
   "ERR_FAILED_TO_READ_VIDEO_SIZE",
   "ERR_FAILED_TO_EXTRACT_VIDEO_METADATA",
 ];
@@ -40,8 +40,8 @@ export async function pickVideo(fileStorage: FileStorage): Promise<PickedVideo |
   } catch (error) {
     // The picker copies the video before it inspects it, and keeps the copy after a failure.
     await fileStorage.deleteEntry(fileStorage.getCacheUri(OUTPUT_DIRECTORY));
-    if (error instanceof Error && "code" in error && NO_VIDEO_TRACK_CODES.includes(error.code)) {
-      throw new ServiceError("unsupportedFormat", "picked file has no readable video track", {
+    if (error instanceof Error && "code" in error && UNREADABLE_VIDEO_CODES.includes(error.code)) {
+      throw new VideoFileError("damagedVideo", "picked file has no readable video track", {
         cause: error,
       });
     }

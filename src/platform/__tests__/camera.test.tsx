@@ -5,7 +5,7 @@ import { render, screen } from "@testing-library/react-native";
 import type { Camera, ViewfinderProps } from "@/services/camera";
 import { CACHE_URI, listDiskPaths } from "@test/mocks/device/disk";
 import { cameraHardware, FIRST_FRAME_DELAY_MS, getCameraView } from "@test/mocks/device/expoCamera";
-import { Orientation, rotateDisplay } from "@test/mocks/device/expoScreenOrientation";
+import { display, Orientation, rotateDisplay } from "@test/mocks/device/expoScreenOrientation";
 import { describeOn } from "@test/mocks/device/mockSupport";
 import { denyPermissions, grantAllPermissions } from "@test/mocks/device/systemPermissions";
 
@@ -192,6 +192,19 @@ describe("rotation", () => {
     await recordVideo();
 
     expect(cameraHardware.recordings).toMatchObject([{ orientation: Orientation.LANDSCAPE_RIGHT }]);
+  });
+
+  describeOn("ios", () => {
+    it("records upright under the system's rotation lock", async () => {
+      await renderViewfinder();
+
+      display.physicalOrientation = Orientation.LANDSCAPE_LEFT;
+      await recordVideo();
+
+      expect(cameraHardware.recordings).toMatchObject([
+        { orientation: Orientation.LANDSCAPE_LEFT },
+      ]);
+    });
   });
 
   describeOn("android", () => {

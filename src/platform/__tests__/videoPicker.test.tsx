@@ -45,7 +45,7 @@ it("returns null if the user cancels", async () => {
 });
 
 it.each([
-  { code: "unsupportedFormat", metadata: null, freeBytes: 1e9 },
+  { code: "damagedVideo", metadata: null, freeBytes: 1e9 },
   { code: "storageFull", metadata: SIZE, freeBytes: 1 },
 ])("leaves no copy when it rejects with $code", async ({ code, metadata, freeBytes }) => {
   videoPicker.selection = { content: "video content", metadata };

@@ -48,6 +48,13 @@ export class CameraView extends Component<CameraViewProps> {
     return IS_IOS ? maxZoomFactor ** zoom : Math.max(1, zoom * maxZoomFactor);
   }
 
+  private get captureOrientation(): number {
+    if (!IS_IOS) return this.boundOrientation;
+    return this.props.responsiveOrientationWhenOrientationLocked
+      ? display.physicalOrientation
+      : display.orientation;
+  }
+
   override componentDidMount(): void {
     cameraHardware.views.push(this);
     void Promise.resolve().then(() => this.props.onCameraReady?.());
@@ -83,7 +90,7 @@ export class CameraView extends Component<CameraViewProps> {
     cameraHardware.recordings.push({
       codec: IS_IOS ? codec : "avc1",
       hasAudio: !mute,
-      orientation: IS_IOS ? display.orientation : this.boundOrientation,
+      orientation: this.captureOrientation,
       iosAudioCategory: system.iosAudioCategory,
     });
 

@@ -19,6 +19,8 @@ export const OrientationLock = {
 
 export const display = createMockState(() => ({
   orientation: Orientation.PORTRAIT_UP,
+  /** How the phone is held. It differs from `orientation` under the system's rotation lock. */
+  physicalOrientation: Orientation.PORTRAIT_UP,
   lock: OrientationLock.DEFAULT,
   changes: createEmitter<number>(),
 }));
@@ -31,6 +33,7 @@ function isLandscape(orientation: number): boolean {
 export function rotateDisplay(orientation: number): void {
   const hasSizeChanged = isLandscape(orientation) !== isLandscape(display.orientation);
   display.orientation = orientation;
+  display.physicalOrientation = orientation;
   if (IS_IOS || hasSizeChanged) display.changes.emit(orientation);
 }
 
