@@ -12,6 +12,10 @@ export type DateSection<Item> = {
   items: Item[];
 };
 
+export function isInLastTwelveMonths(date: DateTime, now: DateTime): boolean {
+  return date.startOf("month") > now.minus({ years: 1 });
+}
+
 function createSection<Item>(date: DateTime, now: DateTime): DateSection<Item> {
   const recentStarts: [RecentPeriod, DateTime][] = [
     ["today", now.startOf("day")],
@@ -22,8 +26,8 @@ function createSection<Item>(date: DateTime, now: DateTime): DateSection<Item> {
     if (date >= start) return { period, start, items: [] };
   }
 
-  const start = date.startOf("month");
-  return { period: start > now.minus({ years: 1 }) ? "month" : "monthAndYear", start, items: [] };
+  const period = isInLastTwelveMonths(date, now) ? "month" : "monthAndYear";
+  return { period, start: date.startOf("month"), items: [] };
 }
 
 /** Groups `items`, which must be sorted newest first. Weeks begin on Monday. */

@@ -1,17 +1,20 @@
 import type { TFunction } from "i18next";
+import { DateTime } from "luxon";
 
-import { groupByDate } from "@/domain/dateSections";
+import { groupByDate, isInLastTwelveMonths } from "@/domain/dateSections";
 import type { SearchFilter, SearchMatch, SearchResults } from "@/domain/search";
 import type { VideoSummary } from "@/domain/video";
+import { formatDate } from "@/i18n/formatters";
 
 /** `isLast` is true for the bottom row of a video's card. */
-export type VideoMatchFields = {
+export type MatchFields = {
   video: SearchMatch["video"];
   filter: SearchFilter;
   isLast: boolean;
 };
 
-export type NoteMatchFields = VideoMatchFields & { marker: NonNullable<SearchMatch["marker"]> };
+export type VideoMatchFields = MatchFields & { dateText: string };
+export type NoteMatchFields = MatchFields & { marker: NonNullable<SearchMatch["marker"]> };
 
 export type LibraryRow = { key: string } & (
   | { type: "heading"; text: string }
@@ -54,6 +57,14 @@ function formatSummary({ matches, hasMore }: SearchResults, t: TFunction): strin
   return hasMore ? t("library.search.partialSummary", { summary }) : summary;
 }
 
+/** Matches have no month heading, so an old date includes its year. */
+function formatMatchDate(createdAt: string, t: TFunction): string {
+  const date = DateTime.fromISO(createdAt);
+  return isInLastTwelveMonths(date, DateTime.now())
+    ? formatDate(createdAt)
+    : t("library.search.dateWithYear", { date: formatDate(createdAt), year: date.year });
+}
+
 /** Returns a summary, then a row for each video followed by a row for each of its notes. */
 export function buildMatchRows(
   results: SearchResults,
@@ -68,7 +79,9 @@ export function buildMatchRows(
     const isFirst = matches[index - 1]?.video.id !== video.id;
     const isLast = matches[index + 1]?.video.id !== video.id;
     if (isFirst) {
-      rows.push({ type: "videoMatch", key: `match-${video.id}`, video, filter, isLast: !marker });
+      const key = `match-${video.id}`;
+      const dateText = formatMatchDate(video.createdAt, t);
+      rows.push({ type: "videoMatch", key, video, dateText, filter, isLast: !marker });
     }
     if (marker) rows.push({ type: "noteMatch", key: marker.id, video, marker, filter, isLast });
   });

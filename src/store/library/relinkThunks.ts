@@ -36,13 +36,12 @@ export function relinkVideo(videoId: string, file: PickedFile): AppThunk<Promise
     try {
       const paths = await dispatch(storeVideoFile(videoId, { uri, extension, ...metadata }));
       await dispatch(updateVideo(videoId, { ...RELINKED_FIELDS, ...metadata, ...paths }));
+      await database.markers.clampTimes(videoId, metadata.durationMs);
+      await dispatch(loadMarkers(videoId));
+      dispatch(availabilityChecked({ id: videoId, availability: "available" }));
     } finally {
       await dispatch(discardEntry(uri));
       await dispatch(discardUnreferencedFiles(videoId));
     }
-
-    await database.markers.clampTimes(videoId, metadata.durationMs);
-    await dispatch(loadMarkers(videoId));
-    dispatch(availabilityChecked({ id: videoId, availability: "available" }));
   };
 }

@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
 import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 const ASSET_ID = "ph://jazz";
 const VIDEO_FILE = createVideoFile({ durationMs: 60_000 });
@@ -145,7 +146,7 @@ describe("video in iCloud", () => {
 
   it("reports a failed download", async () => {
     const { services } = await renderRecording(({ gallery }) => gallery.offloadAsset(ASSET_ID));
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.gallery, "getReadableUri").mockRejectedValue(new Error("no connection"));
 
     await pressButton("Download");

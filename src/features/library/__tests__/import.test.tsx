@@ -28,6 +28,17 @@ describe("Import", () => {
     expect(screen.getByText("Copying from your gallery…")).toBeOnTheScreen();
   });
 
+  it("keeps the screen awake only during the copy", async () => {
+    const { services } = await renderApp();
+    setSlowPickedVideo(services);
+
+    await pressSheetButton("Import");
+    expect(services.device.keepAwakeCount).toBe(1);
+    await advanceTime(COPY_DURATION_MS);
+
+    expect(services.device.keepAwakeCount).toBe(0);
+  });
+
   it("imports nothing after Cancel during the copy", async () => {
     const { services } = await renderApp();
     setSlowPickedVideo(services);
@@ -86,8 +97,9 @@ describe("Import", () => {
   it("replaces the Recorder with Player", async () => {
     const { services } = await renderApp();
     services.gallery.setNextPickedVideo(VIDEO_FILE);
+    services.permissions.statuses.camera = "denied";
     await pressButton("Record");
-    await pressButton("Import");
+    await pressButton("Import a video instead");
     await screen.findByRole("button", { name: "Play" });
 
     await pressButton("Back");

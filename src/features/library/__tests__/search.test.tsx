@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
 import { advanceTime, pressButton, renderApp } from "@test/renderApp";
 import type { Seed } from "@test/seed";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 const SEARCH_DELAY_MS = 200;
 
@@ -52,6 +53,14 @@ describe("search", () => {
     expect(screen.getByTestId("search-match")).toHaveTextContent(expectedText);
   });
 
+  it("includes the year in the date of an old video", async () => {
+    await renderApp({ videos: [{ createdAt: new Date("2020-03-17T18:00").toISOString() }] });
+
+    await searchFor("jazz");
+
+    expect(screen.getByText("Tue 17 Mar 2020")).toBeOnTheScreen();
+  });
+
   it("opens Player at the marker of a result", async () => {
     await renderApp(LIBRARY);
     await searchFor("plie");
@@ -98,7 +107,7 @@ describe("search", () => {
 
   it("retries a failed query", async () => {
     const { services } = await renderApp(LIBRARY);
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.sqlConnection, "execute").mockRejectedValueOnce(new Error("I/O error"));
     await searchFor("plie");
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 async function chooseAction(name: "Rename" | "Delete") {
   await pressButton("Options for Tuesday jazz");
@@ -47,7 +48,7 @@ describe("Rename", () => {
   it("keeps the typed title when the save fails", async () => {
     const { services } = await renderApp({ videos: [{}] });
     await typeTitle("Spring show");
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.sqlConnection, "execute").mockRejectedValue(new Error("disk I/O error"));
 
     await pressSheetButton("Save");
@@ -112,7 +113,7 @@ describe("Delete", () => {
 
   it("reports a failed deletion", async () => {
     const { services } = await renderApp({ videos: [{}] });
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.fileStorage, "deleteEntry").mockRejectedValue(new Error("I/O error"));
 
     await chooseAction("Delete");

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
 import { advanceTime, pressButton, renderApp } from "@test/renderApp";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 const DAY_MS = 86_400_000;
 
@@ -24,7 +25,7 @@ function interceptPageQuery({ sqlConnection }: FakeServices, getResult: () => Pr
 }
 
 function failPageQuery(services: FakeServices) {
-  jest.spyOn(console, "warn").mockReturnValue();
+  silenceWarnings();
   return interceptPageQuery(services, () => Promise.reject(new Error("disk I/O error")));
 }
 
@@ -59,6 +60,7 @@ describe("video list", () => {
 
   it.each([
     ["Received", { origin: "received" }],
+    ["Recovered", { origin: "recorded", location: "gallery", stopReason: "crash" }],
     ["Imported", { origin: "imported" }],
     ["Not in gallery", { origin: "recorded", gallerySaveFailure: "galleryDenied" }],
   ] as const)("shows the caption %j for %j", async (caption, fields) => {

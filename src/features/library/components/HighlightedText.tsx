@@ -10,12 +10,18 @@ type HighlightedTextProps = {
   text: string;
   terms: readonly string[];
   variant: keyof typeof MATCH_VARIANTS;
+  numberOfLines?: number;
 };
 
-export function HighlightedText({ text, terms, variant }: HighlightedTextProps): ReactElement {
+export function HighlightedText({
+  text,
+  terms,
+  variant,
+  numberOfLines,
+}: HighlightedTextProps): ReactElement {
   const styles = useStyles();
   return (
-    <Text variant={variant} numberOfLines={3}>
+    <Text variant={variant} numberOfLines={numberOfLines}>
       {splitAtMatches(text, terms).map((segment, index) =>
         segment.isMatch ? (
           <Text

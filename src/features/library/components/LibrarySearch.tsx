@@ -63,7 +63,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     flexDirection: "row",
     alignItems: "center",
+    gap: spacing.xs,
     paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
   },
   field: { flex: 1 },
 });

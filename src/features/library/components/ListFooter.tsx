@@ -1,7 +1,7 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -14,12 +14,14 @@ import { LibrarySkeleton } from "./LibrarySkeleton";
 type ListFooterProps = { pagedRows: PagedRows; emptyState?: ReactElement };
 
 /** Shows the loading, failure or empty state of `pagedRows` below the rows that have loaded. */
-export function ListFooter({ pagedRows, emptyState }: ListFooterProps): ReactElement | undefined {
+export function ListFooter({ pagedRows, emptyState }: ListFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const { rows, status, retry } = pagedRows;
   const isFirstPage = rows.length === 0;
 
-  if (status === "complete") return isFirstPage ? emptyState : undefined;
+  if (status === "complete") {
+    return isFirstPage ? <View style={styles.emptyState}>{emptyState}</View> : null;
+  }
   if (status === "incomplete") return <LibrarySkeleton isFirstPage={isFirstPage} />;
 
   return isFirstPage ? (
@@ -42,5 +44,6 @@ export function ListFooter({ pagedRows, emptyState }: ListFooterProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: spacing.xl },
   banner: { marginHorizontal: spacing.lg },
 });

@@ -8,18 +8,17 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { buildExcerpt, getSearchTerms } from "@/domain/search";
 import { formatTimecode } from "@/domain/timecode";
-import { formatDate } from "@/i18n/formatters";
 import { useServices } from "@/store/hooks";
 import { getThumbnailUri } from "@/store/videos/videoUris";
 import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
-import type { NoteMatchFields, VideoMatchFields } from "../libraryRows";
+import type { MatchFields, NoteMatchFields, VideoMatchFields } from "../libraryRows";
 import { HighlightedText } from "./HighlightedText";
 
 const LEADING_COLUMN_WIDTH = 68;
 
 type CardRowProps = {
-  match: VideoMatchFields;
+  match: MatchFields;
   markerId?: string;
   label: string;
   children: ReactNode;
@@ -57,16 +56,15 @@ function CardRow({ match, markerId, label, children }: CardRowProps): ReactEleme
 export function VideoMatchRow({ match }: { match: VideoMatchFields }): ReactElement {
   const { fileStorage } = useServices();
   const styles = useStyles();
-  const { video, filter } = match;
-  const date = formatDate(video.createdAt);
+  const { video, filter, dateText } = match;
 
   return (
-    <CardRow match={match} label={`${video.title}, ${date}`}>
+    <CardRow match={match} label={`${video.title}, ${dateText}`}>
       <VideoThumbnail uri={getThumbnailUri(video, fileStorage)} style={styles.thumbnail} />
       <View style={styles.text}>
         <HighlightedText text={video.title} terms={getSearchTerms(filter)} variant="subtitle" />
         <Text variant="caption" color="textMuted">
-          {date}
+          {dateText}
         </Text>
       </View>
     </CardRow>
@@ -86,7 +84,7 @@ export function NoteMatchRow({ match }: { match: NoteMatchFields }): ReactElemen
     <CardRow match={match} markerId={marker.id} label={`${timecode}, ${text}`}>
       <Pill label={timecode} style={styles.timecode} />
       <View style={styles.text}>
-        <HighlightedText text={text} terms={terms} variant="body" />
+        <HighlightedText text={text} terms={terms} variant="body" numberOfLines={3} />
       </View>
     </CardRow>
   );

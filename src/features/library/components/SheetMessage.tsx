@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme";
@@ -7,8 +7,12 @@ import { spacing } from "@/theme";
 type SheetMessageProps = { graphic: ReactElement; title: string; message: string };
 
 export function SheetMessage({ graphic, title, message }: SheetMessageProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
-    <View accessible aria-live="polite" style={styles.container}>
+    <View accessible style={styles.container}>
       {graphic}
       <View style={styles.text}>
         <Text variant="subtitle">{title}</Text>

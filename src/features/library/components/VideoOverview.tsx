@@ -1,9 +1,11 @@
 import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
+import VideoOffIcon from "@hugeicons/core-free-icons/VideoOffIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { VideoThumbnail } from "@/components/media/VideoThumbnail";
+import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import type { VideoSummary } from "@/domain/video";
@@ -11,29 +13,39 @@ import { formatDateTime } from "@/i18n/formatters";
 import { useAppSelector, useServices } from "@/store/hooks";
 import { selectIsSavingToGallery } from "@/store/videos/videoFilesSlice";
 import { getThumbnailUri } from "@/store/videos/videoUris";
-import { opacities, spacing } from "@/theme";
+import { createThemedStyles, spacing } from "@/theme";
 
-type CaptionKey = "savingToGallery" | "notInGallery" | "imported" | "received";
+type CaptionKey = "savingToGallery" | "notInGallery" | "recovered" | "imported" | "received";
 
 function getCaptionKey(video: VideoSummary, isSavingToGallery: boolean): CaptionKey | null {
   if (isSavingToGallery) return "savingToGallery";
   if (video.origin !== "recorded") return video.origin;
-  return video.gallerySaveFailure === null ? null : "notInGallery";
+  if (video.status === "missing") return null;
+  if (video.gallerySaveFailure !== null) return "notInGallery";
+  return video.stopReason === "crash" ? "recovered" : null;
 }
 
 export function VideoOverview({ video }: { video: VideoSummary }): ReactElement {
   const { t } = useTranslation();
   const { fileStorage } = useServices();
   const isSavingToGallery = useAppSelector((state) => selectIsSavingToGallery(state, video.id));
+  const styles = useStyles();
+  const isMissing = video.status === "missing";
   const captionKey = getCaptionKey(video, isSavingToGallery);
 
   return (
     <View style={styles.container}>
       <VideoThumbnail
         uri={getThumbnailUri(video, fileStorage)}
-        durationMs={video.durationMs}
-        style={video.status === "missing" && styles.missingThumbnail}
-      />
+        placeholderIcon={isMissing ? VideoOffIcon : undefined}
+        durationMs={isMissing ? undefined : video.durationMs}
+      >
+        {isMissing && (
+          <View style={styles.missingOverlay}>
+            <Icon icon={VideoOffIcon} size={24} color="onStage" />
+          </View>
+        )}
+      </VideoThumbnail>
       <View style={styles.details}>
         <Text variant="subtitle" numberOfLines={2}>
           {video.title}
@@ -60,9 +72,15 @@ export function VideoOverview({ video }: { video: VideoSummary }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  missingThumbnail: { opacity: opacities.disabled },
+  missingOverlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.stagePill,
+  },
   details: { flex: 1, gap: spacing.xxs },
   badges: {
     flexDirection: "row",
@@ -72,4 +90,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
     marginTop: spacing.xs,
   },
-});
+}));

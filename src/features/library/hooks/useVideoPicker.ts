@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { getErrorCode } from "@/lib/CodedError";
 import { logError } from "@/lib/logError";
 import { VIDEO_FILE_ERROR_CODES } from "@/media/VideoFileError";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useServices } from "@/store/hooks";
 import { type PickedFile, pickVideoFile } from "@/store/library/pickedFileThunks";
 import { durations } from "@/theme";
 
@@ -21,12 +21,14 @@ export type VideoPicker = {
 /** Opens the gallery picker on mount. A file that arrives after unmounting is discarded. */
 export function useVideoPicker({ onPick, onCancel }: VideoPickerHandlers): VideoPicker {
   const dispatch = useAppDispatch();
+  const { device } = useServices();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [failureCode, setFailureCode] = useState<VideoPicker["failureCode"]>(null);
 
   function reportFailure(error: unknown): void {
     const code = getErrorCode(error, FAILURE_CODES);
     if (code === "unknown") logError("useVideoPicker", error);
+    device.playHaptic("error");
     setFailureCode(code);
   }
 
@@ -36,6 +38,7 @@ export function useVideoPicker({ onPick, onCancel }: VideoPickerHandlers): Video
   }
 
   const runAttempt = useEffectEvent(async (signal: AbortSignal) => {
+    const allowScreenSleep = device.keepScreenAwake();
     try {
       const file = await dispatch(pickVideoFile(signal));
       if (file) await onPick(file);
@@ -43,6 +46,7 @@ export function useVideoPicker({ onPick, onCancel }: VideoPickerHandlers): Video
     } catch (error) {
       if (!signal.aborted) reportFailure(error);
     }
+    allowScreenSleep();
   });
 
   useEffect(() => {

@@ -1,9 +1,7 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
-import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { getDeletionOutcome } from "@/domain/library";
@@ -14,9 +12,8 @@ import { requestGallerySave } from "@/store/videos/galleryThunks";
 import { selectIsSavingToGallery } from "@/store/videos/videoFilesSlice";
 import { selectVideo } from "@/store/videos/videosSlice";
 import { deleteVideo } from "@/store/videos/videoThunks";
-import { spacing } from "@/theme";
 
-import { VideoOverview } from "../components/VideoOverview";
+import { VideoCard } from "../components/VideoCard";
 
 export function DeleteVideoScreen({
   navigation,
@@ -77,14 +74,8 @@ export function DeleteVideoScreen({
       onConfirm={() => void confirmDeletion()}
       onClosed={navigation.goBack}
     >
-      <Card style={styles.card}>
-        <VideoOverview video={video} />
-      </Card>
+      <VideoCard video={video} />
       {isOnlyCopy && isSaving && <Banner tone="info" message={t("library.gallerySave.running")} />}
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.sm },
-});

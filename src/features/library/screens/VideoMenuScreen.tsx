@@ -11,7 +11,7 @@ import { useSheet } from "@/components/ui/useSheet";
 import { useAppSelector } from "@/store/hooks";
 import { selectVideo } from "@/store/videos/videosSlice";
 
-import { VideoOverview } from "../components/VideoOverview";
+import { VideoCard } from "../components/VideoCard";
 
 export function VideoMenuScreen({
   navigation,
@@ -24,7 +24,7 @@ export function VideoMenuScreen({
 
   return (
     <Sheet controller={sheet} title={t("library.row.menuTitle")}>
-      {video && <VideoOverview video={video} />}
+      {video && <VideoCard video={video} />}
       <View>
         <ListRow
           icon={PencilEdit02Icon}

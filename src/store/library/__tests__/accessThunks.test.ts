@@ -1,4 +1,5 @@
 import { createTestStore } from "@test/createTestStore";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 import { selectVideoAvailability } from "../../videos/videoFilesSlice";
 import { loadNextVideoPage } from "../../videos/videoThunks";
@@ -16,7 +17,7 @@ function setUpGalleryVideos() {
 describe("checkVideos", () => {
   it("continues after a check fails", async () => {
     const { store, services } = await setUpGalleryVideos();
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.gallery, "getAvailability").mockRejectedValueOnce(new Error("timeout"));
 
     await store.dispatch(checkVideos(["jazz", "ballet"]));

@@ -1,6 +1,7 @@
 import { ServiceError } from "@/services/ServiceError";
 import { createTestStore } from "@test/createTestStore";
 import { createPickedFile } from "@test/fixtures/pickedFile";
+import { silenceWarnings } from "@test/silenceWarnings";
 
 import { importVideo } from "../importThunks";
 
@@ -52,7 +53,7 @@ describe("importVideo", () => {
 
   it("succeeds without a thumbnail if frame extraction fails", async () => {
     const { store, services, database, file } = await setUpImport();
-    jest.spyOn(console, "warn").mockReturnValue();
+    silenceWarnings();
     jest.spyOn(services.frameExtractor, "saveThumbnail").mockRejectedValue(new Error("no decoder"));
 
     const id = await store.dispatch(importVideo(file, DEFAULT_TITLE));

@@ -1,0 +1,32 @@
+import { screen } from "@testing-library/react-native";
+
+import { createVideoFile } from "../fixtures/videoFile";
+import { pressButton, renderApp } from "../renderApp";
+import { scrubTimeline } from "../timeline";
+
+describe("acceptance check 1: empty start", () => {
+  it('shows "No videos yet" with Record and Import on a fresh install', async () => {
+    await renderApp();
+
+    expect(screen.getByRole("heading", { name: "No videos yet" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Record" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Import" })).toBeOnTheScreen();
+  });
+});
+
+describe("acceptance check 8: import and annotate", () => {
+  it("stores an imported video with one marker at 45 s", async () => {
+    const { services, database } = await renderApp();
+    services.gallery.setNextPickedVideo(createVideoFile({ durationMs: 60_000 }));
+
+    await pressButton("Import");
+    await screen.findByRole("button", { name: "Play" });
+    await scrubTimeline(45_000);
+    await pressButton("Add marker");
+
+    const videos = await database.videos.listPage(null, 10);
+    const markerLists = await Promise.all(videos.map(({ id }) => database.markers.listByVideo(id)));
+    expect(videos).toMatchObject([{ origin: "imported", durationMs: 60_000 }]);
+    expect(markerLists.flat()).toMatchObject([{ timeMs: 45_000, source: "playback" }]);
+  });
+});
