@@ -31,8 +31,13 @@ afterAll(() => {
   fs.rmSync(outputDirectory, { recursive: true });
 });
 
-function runAutolinking(command: string): unknown {
-  const commandArguments = ["expo-modules-autolinking", command, "--platform=android", "--json"];
+function runAutolinking(command: string, platform = "android"): unknown {
+  const commandArguments = [
+    "expo-modules-autolinking",
+    command,
+    `--platform=${platform}`,
+    "--json",
+  ];
   return JSON.parse(
     execFileSync("npx", commandArguments, { cwd: PROJECT_DIRECTORY, encoding: "utf8" }),
   );
@@ -119,6 +124,24 @@ describe("the Android project", () => {
     expect(application.$["android:allowBackup"]).toBe("false");
   });
 
+  it("references the data extraction rules", async () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readMainManifest());
+
+    expect(application.$["android:dataExtractionRules"]).toBe("@xml/data_extraction_rules");
+  });
+
+  it("excludes the documents directory from a device transfer", async () => {
+    const rules = await XML.parseXMLAsync(
+      readOutputFile("android/app/src/main/res/xml/data_extraction_rules.xml"),
+    );
+
+    expect(rules["data-extraction-rules"]).toMatchObject({
+      "device-transfer": [
+        { exclude: expect.arrayContaining([{ $: { domain: "file", path: "." } }]) },
+      ],
+    });
+  });
+
   it("declares no background audio service", async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readMainManifest());
 
@@ -180,6 +203,12 @@ describe("the iOS project", () => {
 
   it("declares no background mode", () => {
     expect(readInfoPlist().UIBackgroundModes).toBeUndefined();
+  });
+
+  it("compiles expo-camera from source, because its prebuilt framework lacks the patch", () => {
+    const { configuration } = runAutolinking("resolve", "apple") as ExpoModules;
+
+    expect(configuration?.buildFromSource).toContain("expo-camera");
   });
 
   it("exports the package type", () => {
