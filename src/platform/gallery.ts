@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { Asset } from "expo-media-library";
 import { Platform } from "react-native";
 
@@ -6,9 +6,10 @@ import type { VideoAvailability } from "@/domain/video";
 import type { FileStorage } from "@/services/fileStorage";
 import type { Gallery } from "@/services/gallery";
 import { ServiceError } from "@/services/ServiceError";
+import { FileSupport } from "@modules/floornote-native";
 
 import { canAddToGallery, getGalleryAccess } from "./galleryAccess";
-import { assertFreeSpace, detectStorageFull } from "./storageFull";
+import { detectStorageFull } from "./storageFull";
 import { pickVideo } from "./videoPicker";
 
 async function saveVideo(fileUri: string): Promise<string> {
@@ -16,7 +17,11 @@ async function saveVideo(fileUri: string): Promise<string> {
     throw new ServiceError("galleryDenied", "gallery write permission is not granted");
   }
   // A copy that runs out of space can leave a partial entry in the gallery.
-  assertFreeSpace(new File(fileUri).size);
+  const sizeBytes = new File(fileUri).size;
+  const freeBytes = Paths.availableDiskSpace;
+  if (sizeBytes > freeBytes) {
+    throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
+  }
   const asset = await detectStorageFull(() => Asset.create(fileUri));
   return asset.id;
 }
@@ -40,8 +45,8 @@ async function getAvailability(assetId: string): Promise<VideoAvailability> {
 
 async function resolvePhotosFileUri(assetId: string): Promise<string> {
   try {
-    // Photos can append a fragment to the URL, which `File` removes.
-    return new File(await new Asset(assetId).getUri()).uri;
+    // `Asset.getUri` drops the file's sandbox extension, without which iOS 18 refuses to open it.
+    return await FileSupport.acquirePhotoFileUri(assetId);
   } catch (error) {
     throw new ServiceError("sourceUnavailable", `assetId ${assetId} has no local file`, {
       cause: error,

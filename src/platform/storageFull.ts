@@ -21,13 +21,3 @@ export async function detectStorageFull<Result>(write: () => Promise<Result>): P
     throw error;
   }
 }
-
-export function assertFreeSpace(requiredBytes: number): void {
-  const freeBytes = Paths.availableDiskSpace;
-  if (requiredBytes > freeBytes) {
-    throw new ServiceError(
-      "storageFull",
-      `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
-    );
-  }
-}
