@@ -1,7 +1,7 @@
 import Globe02Icon from "@hugeicons/core-free-icons/Globe02Icon";
 import GridTableIcon from "@hugeicons/core-free-icons/GridTableIcon";
 import SubtitleIcon from "@hugeicons/core-free-icons/SubtitleIcon";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -34,19 +34,23 @@ export function NoteFilesScreen({
   const showToast = useToast();
   const sheet = useSheet(() => navigation.goBack());
   const student = useAppSelector(selectStudents).find(({ id }) => id === selection.studentId);
+  const [isSharing, setIsSharing] = useState(false);
 
-  function shareFormat(format: NoteFileFormat): void {
-    dispatch(shareNoteFile(format, { videoId, selection, formatMarkerName })).catch(
-      (error: unknown) => {
-        const isOutOfSpace =
-          getErrorCode(error, ["insufficientSpace", "storageFull"]) !== "unknown";
-        if (!isOutOfSpace) logError("shareNoteFile", error);
-        showToast({
-          message: t(isOutOfSpace ? "sharing.noteFiles.noSpace" : "sharing.noteFiles.failed"),
-          tone: "error",
-        });
-      },
-    );
+  // iOS presents the system share from this route's modal, and would dismiss the two together.
+  async function shareFormat(format: NoteFileFormat): Promise<void> {
+    setIsSharing(true);
+    try {
+      await dispatch(shareNoteFile(format, { videoId, selection, formatMarkerName }));
+      sheet.close();
+    } catch (error) {
+      const isOutOfSpace = getErrorCode(error, ["insufficientSpace", "storageFull"]) !== "unknown";
+      if (!isOutOfSpace) logError("shareNoteFile", error);
+      showToast({
+        message: t(isOutOfSpace ? "sharing.noteFiles.noSpace" : "sharing.noteFiles.failed"),
+        tone: "error",
+      });
+      setIsSharing(false);
+    }
   }
 
   return (
@@ -66,7 +70,8 @@ export function NoteFilesScreen({
             title={t(`sharing.noteFiles.${format}.title`)}
             subtitle={t(`sharing.noteFiles.${format}.subtitle`)}
             hasChevron
-            onPress={() => sheet.closeThen(() => shareFormat(format))}
+            disabled={isSharing}
+            onPress={() => void shareFormat(format)}
           />
         ))}
       </View>
