@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
@@ -41,6 +41,11 @@ export function ConfirmSheet({
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // A sheet inside a route causes no screen change that a screen reader would announce.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const footer = (
     <>

@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  AccessibilityInfo,
   TextInput,
   View,
   type StyleProp,
@@ -66,6 +67,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = typography[textVariant];
 
+  // iOS has no live regions, and neither platform announces the `alert` role.
+  useEffect(() => {
+    if (error !== null) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -115,7 +121,7 @@ export function TextField({
         {trailing}
       </View>
       {error !== null && (
-        <Text role="alert" aria-live="polite" variant="bodySmall" color="dangerText">
+        <Text role="alert" variant="bodySmall" color="dangerText">
           {error}
         </Text>
       )}

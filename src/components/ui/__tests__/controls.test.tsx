@@ -2,6 +2,7 @@ import "@/i18n";
 
 import RepeatIcon from "@hugeicons/core-free-icons/RepeatIcon";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { Button } from "../Button";
 import { Chip } from "../Chip";
@@ -130,6 +131,16 @@ describe("TextField", () => {
     );
 
     expect(screen.getByRole("alert")).toHaveTextContent("Enter a name.");
+  });
+
+  it("announces its error to a screen reader", async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+
+    await render(
+      <TextField label="Time" value="" error="Enter a time." onChangeText={jest.fn()} />,
+    );
+
+    expect(announceSpy).toHaveBeenCalledWith("Enter a time.");
   });
 });
 
