@@ -21,17 +21,21 @@ import type { TabName } from "./types";
 export function RootNavigator({ initialTab }: { initialTab: TabName }): ReactElement {
   const { device } = useServices();
   const { scheme } = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(scheme), [scheme]);
-  const [canRotate, setCanRotate] = useState(false);
+  const [isStageOpen, setIsStageOpen] = useState(false);
+  // The navigator's background is visible around a screen until its layout follows a rotation.
+  const navigationTheme = useMemo(
+    () => createNavigationTheme(isStageOpen ? "dark" : scheme),
+    [isStageOpen, scheme],
+  );
 
   useEffect(() => {
-    device.setOrientationMode(canRotate ? "free" : "portrait");
-  }, [canRotate, device]);
+    device.setOrientationMode(isStageOpen ? "free" : "portrait");
+  }, [device, isStageOpen]);
 
   return (
     <NavigationContainer
       theme={navigationTheme}
-      onStateChange={(state) => setCanRotate(hasStageRoute(state?.routes ?? []))}
+      onStateChange={(state) => setIsStageOpen(hasStageRoute(state?.routes ?? []))}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
