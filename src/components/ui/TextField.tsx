@@ -95,7 +95,6 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          disableFullscreenUI
           {...inputProps}
           multiline={multiline}
           value={value}
