@@ -13,6 +13,8 @@ export type DiskFile = {
   modifiedAtMs: number;
   isPipe: boolean;
   isReadOnly: boolean;
+  /** True for a file of the iOS photo library until the app holds its sandbox extension. */
+  isOutsideSandbox: boolean;
 };
 
 export const disk = createMockState(() => ({
@@ -66,6 +68,7 @@ export function writeDiskFile(
     modifiedAtMs: Date.now(),
     isPipe: false,
     isReadOnly: false,
+    isOutsideSandbox: false,
     ...attributes,
   });
   return uri;

@@ -125,7 +125,9 @@ export class File extends Entry {
 
   open(mode = "rw"): FileHandle {
     const file = getDiskFile(this.uri);
-    if (file.isReadOnly && mode !== FileMode.ReadOnly) throw new Error("Operation not permitted");
+    if (file.isOutsideSandbox || (file.isReadOnly && mode !== FileMode.ReadOnly)) {
+      throw new Error("Operation not permitted");
+    }
     return new FileHandle(file);
   }
 

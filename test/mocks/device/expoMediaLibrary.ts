@@ -40,6 +40,13 @@ async function canRead(): Promise<boolean> {
   return (await getPermissionsAsync(!IS_IOS)).granted;
 }
 
+/** Rejects in the same way for a deleted asset and for lost access. */
+export async function findAssetFileUri(assetId: string): Promise<string> {
+  const fileUri = mediaLibrary.fileUrisByAssetId.get(assetId);
+  if (fileUri && (await canRead())) return fileUri;
+  throw createNativeError("ERR_ASSET_NOT_FOUND", `Asset not found: ${assetId}`);
+}
+
 export class Asset {
   constructor(readonly id: string) {}
 
@@ -57,36 +64,21 @@ export class Asset {
     const fileUri = IS_IOS ? `file:///var/mobile/Media/DCIM/100APPLE/IMG_${number}.MOV` : id;
     // The entry is inserted before the copy, and remains if the copy fails.
     mediaLibrary.fileUrisByAssetId.set(id, fileUri);
-    writeDiskFile(fileUri, getDiskFile(sourceUri).bytes, { isReadOnly: true });
+    writeDiskFile(fileUri, getDiskFile(sourceUri).bytes, {
+      isReadOnly: true,
+      isOutsideSandbox: IS_IOS,
+    });
     return new Asset(id);
   }
 
   async getShape(): Promise<{ width: number; height: number }> {
-    await this.findFileUri();
+    await findAssetFileUri(this.id);
     return { width: 1920, height: 1080 };
   }
 
   async getIsInCloud(): Promise<boolean> {
     if (!IS_IOS) throw new Error("getIsInCloud is only available on iOS");
-    await this.findFileUri();
+    await findAssetFileUri(this.id);
     return mediaLibrary.cloudAssetIds.has(this.id);
-  }
-
-  async getUri(): Promise<string> {
-    const fileUri = await this.findFileUri();
-    // A shared-storage path, which `File` has no permission to open.
-    if (!IS_IOS) return "file:///storage/emulated/0/DCIM/video.mp4";
-    if (mediaLibrary.cloudAssetIds.has(this.id) && !mediaLibrary.isCloudReachable) {
-      throw createNativeError("ERR_FAILED_TO_EXTRACT_URI", "Missing AVAsset for video");
-    }
-    mediaLibrary.cloudAssetIds.delete(this.id);
-    return `${fileUri}#YnBsaXN0MDA`;
-  }
-
-  /** Rejects in the same way for a deleted asset and for lost access. */
-  private async findFileUri(): Promise<string> {
-    const fileUri = mediaLibrary.fileUrisByAssetId.get(this.id);
-    if (fileUri && (await canRead())) return fileUri;
-    throw createNativeError("ERR_ASSET_NOT_FOUND", `Asset not found: ${this.id}`);
   }
 }

@@ -7,7 +7,7 @@ import { createVideoFile } from "@test/fixtures/videoFile";
 
 import { disk, getDiskFile, getParentPath, toPath, writeDiskFile } from "./disk";
 import { cameraHardware } from "./expoCamera";
-import { mediaLibrary } from "./expoMediaLibrary";
+import { findAssetFileUri, mediaLibrary } from "./expoMediaLibrary";
 import { createMockState, createNativeError } from "./mockSupport";
 import { system } from "./system";
 
@@ -44,6 +44,15 @@ export const FileSupport: typeof NativeModules.FileSupport = {
     if (!disk.directories.has(toPath(directoryUri)))
       throw new Error(`No such directory: ${directoryUri}`);
     nativeModules.pathsExcludedFromBackup.add(toPath(directoryUri));
+  },
+  async acquirePhotoFileUri(assetId) {
+    const fileUri = await findAssetFileUri(assetId);
+    if (mediaLibrary.cloudAssetIds.has(assetId) && !mediaLibrary.isCloudReachable) {
+      throw createNativeError("ERR_SOURCE_UNAVAILABLE", `Cannot read ${assetId}`);
+    }
+    mediaLibrary.cloudAssetIds.delete(assetId);
+    getDiskFile(fileUri).isOutsideSandbox = false;
+    return fileUri;
   },
 };
 
