@@ -1,6 +1,7 @@
 import { logError } from "@/lib/logError";
 import type { Burner, BurnRequest } from "@/services/burner";
 import type { TaskOptions } from "@/services/common";
+import type { Device } from "@/services/device";
 import { ServiceError, type ServiceErrorCode, throwIfAborted } from "@/services/ServiceError";
 import { VideoBurner } from "@modules/floornote-native";
 
@@ -12,10 +13,17 @@ const SERVICE_CODES_BY_NATIVE_CODE = new Map<unknown, ServiceErrorCode>([
   ["ERR_UNSUPPORTED_FORMAT", "unsupportedFormat"],
 ]);
 
-/** Returns a `ServiceError` for a native error with a known code, otherwise `error` itself. */
-function convertNativeError(error: unknown): unknown {
+/** In the background the system withdraws codecs and the GPU, which causes these failures. */
+const BACKGROUND_FAILURE_CODES: readonly unknown[] = [
+  "ERR_EXPORT_FAILED",
+  "ERR_UNSUPPORTED_FORMAT",
+];
+
+/** Returns a `ServiceError` for a native error with a known cause, otherwise `error` itself. */
+function convertNativeError(error: unknown, hasEnteredBackground: boolean): unknown {
   if (!(error instanceof Error && "code" in error)) return error;
-  const code = SERVICE_CODES_BY_NATIVE_CODE.get(error.code);
+  const isInterrupted = hasEnteredBackground && BACKGROUND_FAILURE_CODES.includes(error.code);
+  const code = isInterrupted ? "interrupted" : SERVICE_CODES_BY_NATIVE_CODE.get(error.code);
   return code ? new ServiceError(code, error.message, { cause: error }) : error;
 }
 
@@ -26,26 +34,32 @@ function cancelExport(): void {
 }
 
 async function exportVideo(
+  device: Device,
   request: BurnRequest,
   { signal, onProgress }: TaskOptions,
 ): Promise<void> {
   throwIfAborted(signal);
-  const subscription = VideoBurner.addListener("onProgress", ({ progress }) => {
+  let hasEnteredBackground = false;
+  const unsubscribeFromLifecycle = device.subscribeToLifecycle((state) => {
+    if (state === "background") hasEnteredBackground = true;
+  });
+  const progressSubscription = VideoBurner.addListener("onProgress", ({ progress }) => {
     onProgress?.(progress);
   });
   signal?.addEventListener("abort", cancelExport);
   try {
     await VideoBurner.exportVideo(request);
   } catch (error) {
-    throw convertNativeError(error);
+    throw convertNativeError(error, hasEnteredBackground);
   } finally {
     signal?.removeEventListener("abort", cancelExport);
-    subscription.remove();
+    progressSubscription.remove();
+    unsubscribeFromLifecycle();
   }
   // The native export can complete before the cancellation reaches it.
   throwIfAborted(signal);
 }
 
-export function createBurner(): Burner {
-  return { exportVideo };
+export function createBurner(device: Device): Burner {
+  return { exportVideo: (request, options) => exportVideo(device, request, options) };
 }

@@ -20,12 +20,13 @@ import { openSqlConnection } from "./sqlConnection";
 const DATABASE_NAME = "floornote.db";
 
 export function createDeviceServices(): Services {
+  const device = createDevice();
   const fileStorage = createFileStorage();
   return {
     audio: createAudio(),
-    burner: createBurner(),
+    burner: createBurner(device),
     camera: createCamera(fileStorage),
-    device: createDevice(),
+    device,
     fileStorage,
     frameExtractor: createFrameExtractor(fileStorage),
     gallery: createGallery(fileStorage),

@@ -1,5 +1,6 @@
 import type { BurnRequest } from "@/services/burner";
 import { VideoBurner } from "@modules/floornote-native";
+import { createFakeDevice } from "@test/fakes/fakeDevice";
 
 import { createBurner } from "../burner";
 
@@ -7,6 +8,8 @@ jest.mock("@modules/floornote-native", () => ({
   VideoBurner: { exportVideo: jest.fn(), cancelExport: jest.fn(), addListener: jest.fn() },
 }));
 
+const device = createFakeDevice();
+const burner = createBurner(device);
 const nativeBurner = jest.mocked(VideoBurner);
 const progressListeners = new Set<(event: { progress: number }) => void>();
 
@@ -40,7 +43,7 @@ beforeEach(() => {
 
 describe("exportVideo", () => {
   it("passes the request to the native module", async () => {
-    await createBurner().exportVideo(request, {});
+    await burner.exportVideo(request, {});
 
     expect(nativeBurner.exportVideo).toHaveBeenCalledWith(request);
   });
@@ -49,7 +52,7 @@ describe("exportVideo", () => {
     const onProgress = jest.fn();
     nativeBurner.exportVideo.mockImplementation(async () => emitProgress(0.25));
 
-    await createBurner().exportVideo(request, { onProgress });
+    await burner.exportVideo(request, { onProgress });
     emitProgress(0.5);
 
     expect(onProgress.mock.calls).toEqual([[0.25]]);
@@ -63,20 +66,36 @@ describe("exportVideo", () => {
   ])("converts %s to the code %s", async (nativeCode, code) => {
     nativeBurner.exportVideo.mockRejectedValue(createNativeError(nativeCode));
 
-    await expect(createBurner().exportVideo(request, {})).rejects.toMatchObject({ code });
+    await expect(burner.exportVideo(request, {})).rejects.toMatchObject({ code });
   });
 
   it("rejects with the native error if its cause is unknown", async () => {
     const error = createNativeError("ERR_EXPORT_FAILED");
     nativeBurner.exportVideo.mockRejectedValue(error);
 
-    await expect(createBurner().exportVideo(request, {})).rejects.toBe(error);
+    await expect(burner.exportVideo(request, {})).rejects.toBe(error);
+  });
+});
+
+describe("a failure after a lifecycle change", () => {
+  it.each([
+    ["background", "ERR_EXPORT_FAILED", "interrupted"],
+    ["background", "ERR_UNSUPPORTED_FORMAT", "interrupted"],
+    ["background", "ERR_STORAGE_FULL", "storageFull"],
+    ["inactive", "ERR_UNSUPPORTED_FORMAT", "unsupportedFormat"],
+  ] as const)("after %s, converts %s to the code %s", async (state, nativeCode, code) => {
+    nativeBurner.exportVideo.mockRejectedValue(createNativeError(nativeCode));
+    const result = burner.exportVideo(request, {});
+
+    device.emitLifecycleState(state);
+
+    await expect(result).rejects.toMatchObject({ code });
   });
 });
 
 describe("an abort", () => {
   it("prevents an export that has not started", async () => {
-    const result = createBurner().exportVideo(request, { signal: AbortSignal.abort() });
+    const result = burner.exportVideo(request, { signal: AbortSignal.abort() });
 
     await expect(result).rejects.toMatchObject({ code: "cancelled" });
     expect(nativeBurner.exportVideo).not.toHaveBeenCalled();
@@ -91,7 +110,7 @@ describe("an abort", () => {
         );
       }),
     );
-    const result = createBurner().exportVideo(request, { signal: controller.signal });
+    const result = burner.exportVideo(request, { signal: controller.signal });
 
     controller.abort();
 
@@ -100,7 +119,7 @@ describe("an abort", () => {
 
   it("rejects an export that completes before the native cancellation", async () => {
     const controller = new AbortController();
-    const result = createBurner().exportVideo(request, { signal: controller.signal });
+    const result = burner.exportVideo(request, { signal: controller.signal });
 
     controller.abort();
 
@@ -109,7 +128,7 @@ describe("an abort", () => {
 
   it("has no effect after the export has ended", async () => {
     const controller = new AbortController();
-    await createBurner().exportVideo(request, { signal: controller.signal });
+    await burner.exportVideo(request, { signal: controller.signal });
 
     controller.abort();
 
