@@ -3,6 +3,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerOptions,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { VideoFileError } from "@/media/VideoFileError";
 import type { FileStorage } from "@/services/fileStorage";
@@ -11,6 +12,7 @@ import type { PickedVideo } from "@/services/gallery";
 import { detectStorageFull } from "./storageFull";
 
 const OUTPUT_DIRECTORY = "ImagePicker";
+const IOS_DISMISSAL_DURATION_MS = 500;
 
 const PICKER_OPTIONS: ImagePickerOptions = {
   mediaTypes: ["videos"],
@@ -25,9 +27,17 @@ const UNREADABLE_VIDEO_CODES: readonly unknown[] = [
   "ERR_FAILED_TO_EXTRACT_VIDEO_METADATA",
 ];
 
+/** The iOS picker settles before it is dismissed, and until then UIKit ignores another dismissal. */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS !== "ios") return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 export async function pickVideo(fileStorage: FileStorage): Promise<PickedVideo | null> {
   try {
-    const { assets } = await detectStorageFull(() => launchImageLibraryAsync(PICKER_OPTIONS));
+    const { assets } = await detectStorageFull(() =>
+      launchImageLibraryAsync(PICKER_OPTIONS).finally(waitForDismissal),
+    );
     const asset = assets?.[0];
     if (!asset) return null;
     return {

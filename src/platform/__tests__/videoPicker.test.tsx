@@ -2,6 +2,7 @@ import "@test/mocks/device/registerMocks";
 
 import { CACHE_URI, disk, listDiskPaths, readDiskText } from "@test/mocks/device/disk";
 import { videoPicker } from "@test/mocks/device/expoImagePicker";
+import { describeOn } from "@test/mocks/device/mockSupport";
 
 import { createFileStorage } from "../fileStorage";
 import { pickVideo } from "../videoPicker";
@@ -54,4 +55,18 @@ it.each([
   await expect(pickVideo(fileStorage)).rejects.toMatchObject({ code });
 
   expect(listDiskPaths(CACHE_URI)).toEqual([]);
+});
+
+describeOn("ios", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("does not return while the picker is being dismissed", async () => {
+    const onSettled = jest.fn();
+    void pickVideo(fileStorage).finally(onSettled);
+
+    await jest.advanceTimersByTimeAsync(400);
+
+    expect(onSettled).not.toHaveBeenCalled();
+  });
 });
