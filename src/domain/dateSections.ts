@@ -3,7 +3,7 @@ import { DateTime } from "luxon";
 type RecentPeriod = "today" | "thisWeek" | "lastWeek";
 
 /** `month` is one of the last twelve, so its name identifies it; `monthAndYear` is any other. */
-export type SectionPeriod = RecentPeriod | "month" | "monthAndYear";
+type SectionPeriod = RecentPeriod | "month" | "monthAndYear";
 
 export type DateSection<Item> = {
   period: SectionPeriod;

@@ -4,6 +4,7 @@ import { VideoFileError } from "./VideoFileError";
 
 type BoxHeader = { type: string; offset: number; sizeBytes: number };
 
+const TYPE_FIELD_OFFSET = 4;
 const HEADER_SIZE_BYTES = 8;
 const EXTENDED_HEADER_SIZE_BYTES = 16;
 const MAX_INDEX_SIZE_BYTES = 64 * 1024 * 1024;
@@ -11,9 +12,22 @@ const BOX_TYPE_PATTERN = /^[ -~]{4}$/;
 const INDEX_BOX_TYPES = ["ftyp", "moov", "moof"];
 /** QuickTime does not require `ftyp`. */
 const FIRST_BOX_TYPES = ["ftyp", "moov", "mdat", "wide", "free", "skip"];
+const CONTAINER_BOX_TYPES = ["moov", "trak", "mdia", "minf", "stbl", "mvex", "moof", "traf"];
+const USED_LEAF_BOX_TYPES = [
+  "ftyp",
+  "mvhd",
+  "tkhd",
+  "mdhd",
+  "hdlr",
+  "stts",
+  "trex",
+  "tfhd",
+  "trun",
+];
+const FREE_BOX_TYPE_BYTES = Array.from("free", (letter) => letter.charCodeAt(0));
 
 function parseBoxType(header: Uint8Array): string {
-  return String.fromCharCode(...header.subarray(4, HEADER_SIZE_BYTES));
+  return String.fromCharCode(...header.subarray(TYPE_FIELD_OFFSET, HEADER_SIZE_BYTES));
 }
 
 /** A size field of 0 means "to the end of the file"; 1 means that a 64-bit size follows. */
@@ -66,6 +80,26 @@ function selectIndexBoxes(boxes: readonly BoxHeader[]): BoxHeader[] {
   return playableBoxes.filter(({ type }) => INDEX_BOX_TYPES.includes(type));
 }
 
+/**
+ * Changes the type of each box that the metadata does not depend on to `free`. Otherwise mp4box
+ * spends most of its time on the other sample tables, and logs an error for vendor-specific boxes.
+ */
+function markUnusedBoxesAsFree(bytes: Uint8Array): void {
+  let remainder = bytes;
+  while (remainder.length >= HEADER_SIZE_BYTES) {
+    const sizeBytes = parseBoxSize(remainder.subarray(0, HEADER_SIZE_BYTES), remainder.length);
+    if (sizeBytes < HEADER_SIZE_BYTES) return;
+
+    const type = parseBoxType(remainder);
+    if (CONTAINER_BOX_TYPES.includes(type)) {
+      markUnusedBoxesAsFree(remainder.subarray(HEADER_SIZE_BYTES, sizeBytes));
+    } else if (!USED_LEAF_BOX_TYPES.includes(type)) {
+      remainder.set(FREE_BOX_TYPE_BYTES, TYPE_FIELD_OFFSET);
+    }
+    remainder = remainder.subarray(sizeBytes);
+  }
+}
+
 /** Returns the `ftyp`, `moov` and `moof` boxes of `file`, concatenated. Reads no media data. */
 export async function readIndexBoxes(file: ReadableFile): Promise<ArrayBuffer> {
   const boxes = selectIndexBoxes(await listCompleteBoxes(file));
@@ -83,5 +117,6 @@ export async function readIndexBoxes(file: ReadableFile): Promise<ArrayBuffer> {
     bytes.set(await file.read(box.offset, box.sizeBytes), writeOffset);
     writeOffset += box.sizeBytes;
   }
+  markUnusedBoxesAsFree(bytes);
   return bytes.buffer;
 }

@@ -98,6 +98,18 @@ describe("readVideoMetadata", () => {
     await expect(readMetadata(bytes)).resolves.toMatchObject({ durationMs: 1000 });
   });
 
+  it("logs no error for the location box of a phone video", async () => {
+    const errorSpy = jest.spyOn(console, "error");
+    const userDataBox = Buffer.from("\0\0\0\x10udta\0\0\0\x08©xyz", "latin1");
+    const bytes = Buffer.concat([createVideoFile({ durationMs: 1000 }), userDataBox]);
+    const movieOffset = findBoxOffset(bytes, "moov");
+    bytes.writeUInt32BE(bytes.length - movieOffset, movieOffset);
+
+    await readMetadata(bytes);
+
+    expect(errorSpy).not.toHaveBeenCalled();
+  });
+
   it("finds the index behind 13 GB of media data", async () => {
     const file = createSparseFile(13e9);
 
