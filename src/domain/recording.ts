@@ -1,7 +1,6 @@
-import type { StopReason } from "./video";
+import { DOUBLE_TAP_MS } from "@/lib/doubleTap";
 
-/** Stop replaces Record on screen, so an earlier press is the second half of a double tap. */
-const DOUBLE_TAP_MS = 500;
+import type { StopReason } from "./video";
 
 export type RecordingState =
   /** `hasFailed` means that the last attempt produced neither a video nor a marker. */
@@ -32,6 +31,7 @@ export function transitionRecording(state: RecordingState, event: RecordingEvent
       return event.type === "discarded" ? { phase: "idle", hasFailed: true } : state;
     case "recording":
       if (event.type !== "stop") return state;
+      // Stop replaces Record on screen.
       if (event.reason === null && event.nowMs - state.startedAtMs < DOUBLE_TAP_MS) return state;
       return { phase: "saving", videoId: state.videoId, stopReason: event.reason };
     case "saving":

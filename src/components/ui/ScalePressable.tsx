@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactElement, use } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
   interpolate,
@@ -32,6 +33,7 @@ export function ScalePressable({
   style,
   ...pressableProps
 }: ScalePressableProps): ReactElement {
+  const navigation = use(NavigationContext);
   const playHaptic = useHaptics();
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -47,6 +49,8 @@ export function ScalePressable({
       {...pressableProps}
       disabled={disabled}
       onPress={(event) => {
+        // A press can be queued behind one that has already closed or covered this route.
+        if (navigation && !navigation.isFocused()) return;
         if (haptic) playHaptic(haptic);
         onPress?.(event);
       }}

@@ -31,6 +31,7 @@ function CardRow({ match, markerId, label, children }: CardRowProps): ReactEleme
   const { video, filter, isLast } = match;
 
   function openPlayer(): void {
+    if (!navigation.isFocused()) return;
     const studentId = filter.type === "student" ? filter.studentId : undefined;
     Keyboard.dismiss();
     navigation.navigate("Player", { videoId: video.id, markerId, studentId });

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
+import { CloseRoute } from "@/components/ui/CloseRoute";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { getDeletionOutcome } from "@/domain/library";
@@ -18,7 +19,7 @@ import { VideoCard } from "../components/VideoCard";
 export function DeleteVideoScreen({
   navigation,
   route,
-}: ReactNavigation.ScreenProps<"DeleteVideo">): ReactElement | null {
+}: ReactNavigation.ScreenProps<"DeleteVideo">): ReactElement {
   const { videoId } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -53,7 +54,7 @@ export function DeleteVideoScreen({
     });
   }
 
-  if (!video) return null;
+  if (!video) return <CloseRoute />;
 
   const outcome = getDeletionOutcome(video);
   const isOnlyCopy = outcome === "onlyCopyLost";

@@ -1,11 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import type { NumberedMarker } from "@/domain/marker";
+import { DOUBLE_TAP_MS } from "@/lib/doubleTap";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMarker, restoreMarker } from "@/store/markers/markerThunks";
+import { spacing } from "@/theme";
 
 import { useFailureToast } from "../hooks/useFailureToast";
 import { useFollowMarker } from "../hooks/useFollowMarker";
@@ -32,12 +35,18 @@ export function MarkerList({
 }: MarkerListProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
   const showToast = useToast();
   const reportFailure = useFailureToast();
+  const lastDeletionAtMsRef = useRef(-Infinity);
 
   const { listRef, onLoad, stopFollowing } = useFollowMarker(markers, currentMarkerId);
 
   async function deleteWithUndo(marker: NumberedMarker): Promise<void> {
+    // The next row's Delete button moves under the finger, and Undo restores only one marker.
+    if (performance.now() - lastDeletionAtMsRef.current < DOUBLE_TAP_MS) return;
+    lastDeletionAtMsRef.current = performance.now();
+
     await dispatch(deleteMarker(marker));
     showToast({
       message: t("markerEditor.deleted", { number: marker.number }),
@@ -55,6 +64,7 @@ export function MarkerList({
       data={markers}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
+      contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}
       indicatorStyle="white"
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={onLoad}

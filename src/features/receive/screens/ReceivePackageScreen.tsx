@@ -35,8 +35,7 @@ export function ReceivePackageScreen({
   }, [navigation, showToast, state, t]);
 
   function closeScreen(): void {
-    // A second tap can arrive before the screen unmounts.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   function renderState(): ReactElement | null {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { CloseRoute } from "@/components/ui/CloseRoute";
 import { useAppSelector } from "@/store/hooks";
 import { selectMarker } from "@/store/markers/markersSlice";
 import { selectVideo } from "@/store/videos/videosSlice";
@@ -10,10 +11,10 @@ import { HighlightSheet } from "../components/HighlightSheet";
 export function HighlightsScreen({
   navigation,
   route,
-}: ReactNavigation.ScreenProps<"Highlights">): ReactElement | null {
+}: ReactNavigation.ScreenProps<"Highlights">): ReactElement {
   const video = useAppSelector((state) => selectVideo(state, route.params.videoId));
   const marker = useAppSelector((state) => selectMarker(state, route.params));
-  if (!video || !marker) return null;
+  if (!video || !marker) return <CloseRoute />;
 
   return (
     <HighlightSheet

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { MarkerFilterChips } from "@/components/media/MarkerFilterChips";
 import { Banner } from "@/components/ui/Banner";
+import { CloseRoute } from "@/components/ui/CloseRoute";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useSheet } from "@/components/ui/useSheet";
@@ -23,7 +24,7 @@ import { useVideoAvailability } from "../hooks/useVideoAvailability";
 export function ShareScreen({
   navigation,
   route,
-}: ReactNavigation.ScreenProps<"Share">): ReactElement | null {
+}: ReactNavigation.ScreenProps<"Share">): ReactElement {
   const { videoId } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -34,7 +35,7 @@ export function ShareScreen({
   const students = useAppSelector(selectStudents);
   const markers = useMarkers(videoId);
   const [studentId, setStudentId] = useState(route.params.studentId ?? null);
-  if (!video) return null;
+  if (!video) return <CloseRoute />;
 
   const selection = { studentId: studentId ?? undefined };
   const selectedCount = filterMarkersByStudent(markers, studentId).length;
