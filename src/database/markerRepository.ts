@@ -17,6 +17,8 @@ export type MarkerChanges = Partial<Omit<Marker, "id" | "videoId" | "createdAt">
 export type MarkerRepository = {
   /** Ordered by time; markers with equal times are in creation order. */
   listByVideo: (videoId: string) => Promise<Marker[]>;
+  /** Lists the notes of all videos that contain `term`, which must be folded. */
+  listNotesContaining: (term: string) => Promise<Pick<Marker, "id" | "videoId" | "note">[]>;
   insert: (marker: Marker) => Promise<void>;
   update: (id: string, changes: MarkerChanges) => Promise<void>;
   delete: (id: string) => Promise<void>;
@@ -68,6 +70,13 @@ export function createMarkerRepository(orm: Orm): MarkerRepository {
         .where(eq(markers.videoId, videoId))
         .orderBy(markers.timeMs, markers.createdAt, sql`rowid`);
       return rows.map((row) => ({ ...row, studentIds: row.studentIds?.split(",") ?? [] }));
+    },
+
+    async listNotesContaining(term) {
+      return orm
+        .select({ id: markers.id, videoId: markers.videoId, note: markers.note })
+        .from(markers)
+        .where(sql`instr(${foldedNote}, ${term}) > 0`);
     },
 
     async insert(marker) {

@@ -1,12 +1,14 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
-import type { Student } from "@/domain/student";
+import type { Student, TagChanges } from "@/domain/student";
 
 import type { Orm } from "./orm";
-import { students } from "./schema";
+import { markerStudents, students } from "./schema";
 
 export type StudentRepository = {
   listAll: () => Promise<Student[]>;
+  /** Inserts a student and applies `tagChanges`, atomically. */
+  insert: (student: Student, tagChanges: TagChanges) => Promise<void>;
   upsert: (student: Student) => Promise<void>;
   /** Also deletes the student's tags. The markers remain. */
   delete: (id: string) => Promise<void>;
@@ -16,6 +18,20 @@ export function createStudentRepository(orm: Orm): StudentRepository {
   return {
     async listAll() {
       return orm.select().from(students);
+    },
+
+    async insert(student, { addedTags, removedTags }) {
+      await orm.batch([
+        orm.insert(students).values(student),
+        ...addedTags.map((tag) => orm.insert(markerStudents).values(tag).onConflictDoNothing()),
+        ...removedTags.map(({ markerId, studentId }) =>
+          orm
+            .delete(markerStudents)
+            .where(
+              and(eq(markerStudents.markerId, markerId), eq(markerStudents.studentId, studentId)),
+            ),
+        ),
+      ]);
     },
 
     async upsert(student) {

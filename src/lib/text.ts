@@ -1,3 +1,6 @@
+/** Letters with a diacritic that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = { đ: "d", ı: "i", ł: "l", ø: "o" };
+
 /** Counts Unicode code points, the unit of every length limit. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -14,5 +17,6 @@ export function foldText(text: string): string {
     .toLowerCase()
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[đıłø]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .replace(/[\u2018\u2019]/g, "'");
 }

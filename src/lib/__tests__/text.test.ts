@@ -34,6 +34,7 @@ describe("foldText", () => {
   it.each([
     ["Plié", "plie"],
     ["PLIE\u0301", "plie"],
+    ["Łucja Søby", "lucja soby"],
     ["Maya’s", "maya's"],
   ])("folds %s to %s", (text, expected) => {
     expect(foldText(text)).toBe(expected);

@@ -1,5 +1,7 @@
 import {
   findStudentByName,
+  findTagChanges,
+  getNameSearchTerm,
   MAX_STUDENT_NAME_LENGTH,
   normalizeStudentName,
   type Student,
@@ -7,6 +9,8 @@ import {
 import { CodedError } from "@/lib/CodedError";
 import { countCharacters } from "@/lib/text";
 
+import { selectAreMarkersLoaded } from "../markers/markersSlice";
+import { loadMarkers } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
 import { selectStudents, studentRemoved, studentsStored } from "./studentsSlice";
 
@@ -16,32 +20,37 @@ export function loadStudents(): AppThunk<Promise<void>> {
   };
 }
 
-function saveStudent(id: string, name: string): AppThunk<Promise<Student>> {
-  return async (dispatch, _getState, { database }) => {
-    const student = { id, name: normalizeStudentName(name) };
-    const nameLength = countCharacters(student.name);
-    if (nameLength === 0 || nameLength > MAX_STUDENT_NAME_LENGTH) {
-      throw new RangeError(`name length ${nameLength} is outside 1 to ${MAX_STUDENT_NAME_LENGTH}`);
-    }
-    await database.students.upsert(student);
-    dispatch(studentsStored([student]));
-    return student;
-  };
+function buildStudent(id: string, name: string): Student {
+  const student = { id, name: normalizeStudentName(name) };
+  const nameLength = countCharacters(student.name);
+  if (nameLength === 0 || nameLength > MAX_STUDENT_NAME_LENGTH) {
+    throw new RangeError(`name length ${nameLength} is outside 1 to ${MAX_STUDENT_NAME_LENGTH}`);
+  }
+  return student;
 }
 
-/** Returns the existing student if one already has `name`. */
+/** Also tags the stored notes that begin with `name`. Returns the existing student for a known name. */
 export function addStudent(name: string): AppThunk<Promise<Student>> {
-  return (dispatch, getState, { services, enqueueChange }) =>
-    enqueueChange(
-      async () =>
-        findStudentByName(selectStudents(getState()), name) ??
-        dispatch(saveStudent(services.device.createId(), name)),
-    );
+  return (dispatch, getState, { services, database, enqueueChange }) =>
+    enqueueChange(async () => {
+      const knownStudents = selectStudents(getState());
+      const existingStudent = findStudentByName(knownStudents, name);
+      if (existingStudent) return existingStudent;
+
+      const student = buildStudent(services.device.createId(), name);
+      const markers = await database.markers.listNotesContaining(getNameSearchTerm(student.name));
+      await database.students.insert(student, findTagChanges(markers, knownStudents, student));
+      dispatch(studentsStored([student]));
+      for (const videoId of new Set(markers.map((marker) => marker.videoId))) {
+        if (selectAreMarkersLoaded(getState(), videoId)) await dispatch(loadMarkers(videoId));
+      }
+      return student;
+    });
 }
 
 /** Rejects with the code `duplicateName` if another student has `name`. */
 export function renameStudent(id: string, name: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { database }) => {
     const existingStudent = findStudentByName(selectStudents(getState()), name);
     if (existingStudent && existingStudent.id !== id) {
       throw new CodedError(
@@ -49,7 +58,9 @@ export function renameStudent(id: string, name: string): AppThunk<Promise<void>>
         `name is already used by student ${existingStudent.id}`,
       );
     }
-    await dispatch(saveStudent(id, name));
+    const student = buildStudent(id, name);
+    await database.students.upsert(student);
+    dispatch(studentsStored([student]));
   };
 }
 

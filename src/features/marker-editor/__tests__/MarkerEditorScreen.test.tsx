@@ -5,10 +5,10 @@ import { silenceWarnings } from "@test/silenceWarnings";
 
 const originalMarker = { timeMs: 12_345, note: "arm late", noteSource: "transcribed" } as const;
 
-async function openEditor() {
+async function openEditor(note: string = originalMarker.note) {
   const { database, services } = await renderApp({
     students: ["Maya"],
-    videos: [{ id: "video", durationMs: 60_000, markers: [originalMarker] }],
+    videos: [{ id: "video", durationMs: 60_000, markers: [{ ...originalMarker, note }] }],
   });
   await pressButton(/^Tuesday jazz/);
   await pressButton("Next marker");
@@ -108,6 +108,18 @@ describe("student tags", () => {
     await pressButton("Add");
 
     expect(screen.getByRole("button", { name: "Leo" })).toBeSelected();
+  });
+
+  it("can be cleared for a newly added student whose name begins the note", async () => {
+    const { listStoredMarkers } = await openEditor("Leo, arm late");
+    await pressButton("Add student");
+    await typeText("Student’s name", "Leo");
+    await pressButton("Add");
+
+    await pressButton("Leo");
+    await pressSheetButton("Save");
+
+    expect(await listStoredMarkers()).toMatchObject([{ studentIds: [] }]);
   });
 
   it("include a name that is still in its field on Save", async () => {

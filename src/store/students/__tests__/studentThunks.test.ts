@@ -13,6 +13,29 @@ describe("addStudent", () => {
     expect(await database.students.listAll()).toMatchObject([{ name: "Zoë B" }]);
   });
 
+  it.each([
+    { note: "Maya, arms", tags: [], name: "Maya", expected: ["Maya"] },
+    { note: "Maya and Leo: arms", tags: [], name: "Maya", expected: ["Leo", "Maya"] },
+    { note: "Maya and Leo: arms", tags: ["Leo"], name: "Maya", expected: ["Leo", "Maya"] },
+    { note: "Leo and Maya: arms", tags: [], name: "Maya", expected: ["Maya"] },
+    { note: "Leo, follow Maya", tags: ["Leo"], name: "Maya", expected: ["Leo"] },
+    { note: "Leo B, arms", tags: ["Leo"], name: "Leo B", expected: ["Leo B"] },
+  ])(
+    "changes the tags of $note from $tags to $expected",
+    async ({ note, tags, name, expected }) => {
+      const { store, services } = await createTestStore({
+        students: ["Leo"],
+        videos: [{ id: "video", markers: [{ note, studentIds: tags }] }],
+      });
+      await store.dispatch(loadMarkers("video"));
+      jest.spyOn(services.device, "createId").mockReturnValue(name);
+
+      await store.dispatch(addStudent(name));
+
+      expect(selectMarkers(store.getState(), "video")).toMatchObject([{ studentIds: expected }]);
+    },
+  );
+
   it("rejects a blank name", async () => {
     const { store } = await createTestStore();
 
