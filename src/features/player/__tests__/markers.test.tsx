@@ -80,6 +80,23 @@ describe("Add marker", () => {
   });
 });
 
+describe("a time edit", () => {
+  it.each([
+    { name: "the active marker", markerNumber: 1, expectedMs: 25_000 },
+    { name: "another marker", markerNumber: 2, expectedMs: 10_000 },
+  ])("of $name leaves the playhead at $expectedMs ms", async ({ markerNumber, expectedMs }) => {
+    await openPlayer();
+    await pressButton("Next marker");
+    await pressButton("3 markers");
+
+    await pressButton(`Edit marker ${markerNumber}`);
+    await fireEvent.changeText(screen.getByLabelText("Time"), "0:25");
+    await pressSheetButton("Save");
+
+    expect(getVideoPlayer().positionMs).toBe(expectedMs);
+  });
+});
+
 describe("the marker list", () => {
   it("plays a row from its lead-in and highlights it", async () => {
     await openPlayer({ settings: { leadInEnabled: true } });

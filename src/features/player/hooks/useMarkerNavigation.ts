@@ -9,6 +9,7 @@ import {
   findPreviousMarker,
   getJumpRange,
   getLoopRange,
+  isPositionInRange,
 } from "@/domain/markerNavigation";
 import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
@@ -39,12 +40,21 @@ export function useMarkerNavigation(
   const { leadInEnabled, leadInSec, skipSec } = useAppSelector(selectSettings);
   const leadInMs = leadInSec * 1000;
 
-  // The loop follows an edit of its marker, and ends if the marker is deleted or filtered out.
   useEffect(() => {
-    const { loop } = playback.getState();
-    if (!loop) return;
-    const marker = markers.find(({ id }) => id === loop.markerId);
-    playback.setLoop(marker ? getLoopRange(marker, leadInMs, durationMs) : null);
+    const { jump, loop, positionMs } = playback.getState();
+
+    // The playhead follows a time edit of the active marker, from which Prev and Next step.
+    const jumpMarker = markers.find(({ id }) => id === jump?.markerId);
+    if (jump && jumpMarker && isPositionInRange(positionMs, jump)) {
+      const editedJump = getJumpRange(jumpMarker, 0, durationMs);
+      if (editedJump.endMs !== jump.endMs) playback.jumpTo(editedJump);
+    }
+
+    // The loop follows an edit of its marker, and ends if the marker is deleted or filtered out.
+    if (loop) {
+      const loopMarker = markers.find(({ id }) => id === loop.markerId);
+      playback.setLoop(loopMarker ? getLoopRange(loopMarker, leadInMs, durationMs) : null);
+    }
   }, [playback, markers, leadInMs, durationMs]);
 
   function jumpWithLeadIn(marker: NumberedMarker, jumpLeadInMs: number): void {
