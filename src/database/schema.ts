@@ -27,6 +27,10 @@ export const videos = sqliteTable(
     isMirrored: integer("is_mirrored", { mode: "boolean" }).notNull(),
     stopReason: text("stop_reason").$type<StopReason>(),
     gallerySaveFailure: text("gallery_save_failure").$type<GallerySaveFailure>(),
+    deletedDictations: text("deleted_dictations", { mode: "json" })
+      .$type<TimeRange[]>()
+      .notNull()
+      .default([]),
     createdAt: text("created_at").notNull(),
   },
   (table) => [index("videos_by_creation").on(table.createdAt, table.id)],

@@ -34,14 +34,12 @@ export function getTotalDurationMs(ranges: readonly TimeRange[]): number {
   return ranges.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }
 
-/** Returns whether the soundtrack within `ranges` holds part of a note dictated for `markers`. */
+/** Returns whether the soundtrack within `ranges` holds part of one of `dictations`. */
 export function containsDictation(
   ranges: readonly TimeRange[],
-  markers: readonly Marker[],
+  dictations: readonly TimeRange[],
 ): boolean {
-  return markers.some(
-    ({ dictation }) =>
-      dictation !== null &&
-      ranges.some(({ startMs, endMs }) => startMs < dictation.endMs && dictation.startMs < endMs),
+  return dictations.some((dictation) =>
+    ranges.some(({ startMs, endMs }) => startMs < dictation.endMs && dictation.startMs < endMs),
   );
 }

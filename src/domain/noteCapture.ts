@@ -4,6 +4,8 @@ import type { HeardWord } from "./transcript";
 
 /** Music is never silent, so silence is a time without new words. */
 const SILENCE_TIMEOUT_MS = 1500;
+/** Limits the speech after the window that counts as dictation, because class talk can be endless. */
+const MAX_OVERRUN_MS = 15_000;
 
 type NoteContent = {
   firstPosition: number;
@@ -11,6 +13,8 @@ type NoteContent = {
   words: readonly HeardWord[];
   /** Whether the engine stopped listening at some time during the capture. */
   isInterrupted: boolean;
+  /** The end of the speech that continued past the window. It is on the soundtrack only. */
+  overrunEndMs: number | null;
 };
 
 /**
@@ -30,7 +34,14 @@ export type NoteCaptureEvent =
   | { type: "engineStopped" | "stop" };
 
 export function createNoteCapture(firstPosition: number, windowEndMs: number): NoteCapture {
-  return { phase: "capturing", firstPosition, words: [], isInterrupted: false, windowEndMs };
+  return {
+    phase: "capturing",
+    firstPosition,
+    words: [],
+    isInterrupted: false,
+    windowEndMs,
+    overrunEndMs: null,
+  };
 }
 
 /** Returns the time at which the current phase ends, or null for a closed note. */
@@ -41,7 +52,7 @@ export function getNoteDeadlineMs(capture: NoteCapture): number | null {
       return Math.min(capture.windowEndMs, lastWordAtMs + SILENCE_TIMEOUT_MS);
     }
     case "revising":
-      return capture.endedAtMs + MAX_PHRASE_SPAN_MS;
+      return Math.max(capture.endedAtMs, capture.overrunEndMs ?? 0) + MAX_PHRASE_SPAN_MS;
     case "closed":
       return null;
   }
@@ -56,7 +67,21 @@ export function getTranscriptionState(capture: NoteCapture): TranscriptionState 
 /** Returns null if nothing was said. The speech of a failed note can fill its whole window. */
 export function getSpeechEndMs(capture: NoteCapture): number | null {
   if (getTranscriptionState(capture) === "failed") return capture.windowEndMs;
-  return capture.words.at(-1)?.heardAtMs ?? null;
+  return capture.overrunEndMs ?? capture.words.at(-1)?.heardAtMs ?? null;
+}
+
+/** Follows `laterWords` from the end of the note to the first silence. */
+function findOverrunEndMs(capture: NoteContent, laterWords: readonly HeardWord[]): number | null {
+  const lastWord = capture.words.at(-1);
+  if (!lastWord) return null;
+
+  let overrunEndMs = capture.overrunEndMs;
+  for (const { heardAtMs } of laterWords) {
+    const pauseMs = heardAtMs - (overrunEndMs ?? lastWord.heardAtMs);
+    if (pauseMs >= SILENCE_TIMEOUT_MS || heardAtMs > capture.windowEndMs + MAX_OVERRUN_MS) break;
+    if (pauseMs > 0) overrunEndMs = heardAtMs;
+  }
+  return overrunEndMs;
 }
 
 export function transitionNoteCapture(capture: NoteCapture, event: NoteCaptureEvent): NoteCapture {
@@ -69,8 +94,12 @@ export function transitionNoteCapture(capture: NoteCapture, event: NoteCaptureEv
 
       const lastPosition = capture.words.at(-1)?.position ?? -Infinity;
       const words = laterWords.filter(({ position }) => position <= lastPosition);
-      // Fewer words can mean an undetected transcript reset, which must not erase the note.
-      return words.length < capture.words.length ? capture : { ...capture, words };
+      return {
+        ...capture,
+        // Fewer words can mean an undetected transcript reset, which must not erase the note.
+        words: words.length < capture.words.length ? capture.words : words,
+        overrunEndMs: findOverrunEndMs(capture, laterWords),
+      };
     }
     case "deadline":
       return capture.phase === "capturing"

@@ -1,3 +1,5 @@
+import type { TimeRange } from "./timeRange";
+
 export const MAX_TITLE_LENGTH = 80;
 
 /** Frames per second of a video whose container does not state a frame rate. */
@@ -39,6 +41,8 @@ export type Video = VideoMetadata & {
   stopReason: StopReason | null;
   /** Non-null while the last attempt to copy the video to the gallery has failed. */
   gallerySaveFailure: GallerySaveFailure | null;
+  /** The `dictation` of each deleted marker, whose note is still on the soundtrack. */
+  deletedDictations: TimeRange[];
 };
 
 export type VideoSummary = Video & { markerCount: number };
@@ -61,6 +65,7 @@ export function buildVideo(fields: Pick<Video, "id" | "title" | "origin"> & Part
     isMirrored: false,
     stopReason: null,
     gallerySaveFailure: null,
+    deletedDictations: [],
     ...fields,
   };
 }

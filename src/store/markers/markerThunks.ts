@@ -14,6 +14,7 @@ import { truncateCharacters } from "@/lib/text";
 import { selectStudents } from "../students/studentsSlice";
 import type { AppThunk, RootState } from "../types";
 import { videoChanged } from "../videos/videosSlice";
+import { loadVideo, updateVideo } from "../videos/videoThunks";
 import {
   markerChanged,
   type MarkerKey,
@@ -128,9 +129,26 @@ export function saveDrawing({
   return writeChanges(key, { drawing });
 }
 
+/** Adds the marker's dictation to the video's `deletedDictations`, or removes it from them. */
+function setDictationDeleted(
+  { videoId, dictation }: Marker,
+  isDeleted: boolean,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const video = await dispatch(loadVideo(videoId));
+    if (!video || !dictation) return;
+    const otherDictations = video.deletedDictations.filter(
+      ({ startMs }) => startMs !== dictation.startMs,
+    );
+    const deletedDictations = isDeleted ? [...otherDictations, dictation] : otherDictations;
+    await dispatch(updateVideo(videoId, { deletedDictations }));
+  };
+}
+
 export function deleteMarker(marker: Marker): AppThunk<Promise<void>> {
   return (dispatch, _getState, { database, enqueueChange }) =>
     enqueueChange(async () => {
+      await dispatch(setDictationDeleted(marker, true));
       await database.markers.delete(marker.id);
       await dispatch(loadMarkers(marker.videoId));
     });
@@ -142,6 +160,7 @@ export function restoreMarker(marker: Marker): AppThunk<Promise<void>> {
     enqueueChange(async () => {
       if (selectMarker(getState(), { videoId: marker.videoId, markerId: marker.id })) return;
       await database.markers.insert(marker);
+      await dispatch(setDictationDeleted(marker, false));
       await dispatch(loadMarkers(marker.videoId));
     });
 }

@@ -67,9 +67,11 @@ export function startDictation(
       capture = transitionNoteCapture(capture, event);
       scheduleDeadline();
       const next = getDictatedNote(capture);
-      if (next.text !== previous.text || next.transcriptionState !== previous.transcriptionState) {
-        publishNote(next);
-      }
+      const hasChanged =
+        next.text !== previous.text ||
+        next.transcriptionState !== previous.transcriptionState ||
+        next.speechEndMs !== previous.speechEndMs;
+      if (hasChanged) publishNote(next);
     }
 
     scheduleDeadline();

@@ -59,12 +59,16 @@ export function startMarking(videoId: string): AppThunk<Marking> {
       },
       handleSpeech({ noteWords, newPhrases, isAboveThreshold }) {
         dictation?.sendEvent({ type: "words", words: noteWords });
-        if (!isAboveThreshold) return;
 
         const timeMs = getVideoTimeMs(clock, performance.now() - PHRASE_DURATION_MS);
         for (const { firstPosition } of newPhrases) {
-          addMarkerWithNote(timeMs, "voice", firstPosition);
-          dictation?.sendEvent({ type: "words", words: noteWords });
+          if (isAboveThreshold) {
+            addMarkerWithNote(timeMs, "voice", firstPosition);
+            dictation?.sendEvent({ type: "words", words: noteWords });
+          } else {
+            // The words after a rejected phrase are another note, possibly for another student.
+            dictation?.sendEvent({ type: "nextNote", position: firstPosition });
+          }
         }
       },
       handleVoiceStatus(status) {

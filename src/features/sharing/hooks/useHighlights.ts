@@ -26,7 +26,10 @@ export function useHighlights(video: Video, selection: MarkerSelection): Highlig
   const selectedMarkers = markers.filter((marker) => isMarkerSelected(marker, selection));
   const otherMarkers = markers.filter((marker) => !isMarkerSelected(marker, selection));
   const ranges = getHighlightRanges(selectedMarkers, leadInSec * 1000, video.durationMs);
-  const hasOtherDictation = containsDictation(ranges, otherMarkers);
+  const hasOtherDictation = containsDictation(ranges, [
+    ...otherMarkers.flatMap(({ dictation }) => dictation ?? []),
+    ...video.deletedDictations,
+  ]);
   const includeAudio = audioOverride ?? !hasOtherDictation;
 
   return {

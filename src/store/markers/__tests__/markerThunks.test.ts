@@ -105,6 +105,16 @@ describe("editMarker", () => {
 });
 
 describe("restoreMarker", () => {
+  it("removes the marker's dictation from deletedDictations", async () => {
+    const marker = createMarker({ dictation: { startMs: 0, endMs: 2000 } });
+    const { store } = await createStoreWithMarkers(marker);
+    await store.dispatch(deleteMarker(marker));
+
+    await store.dispatch(restoreMarker(marker));
+
+    expect(selectVideo(store.getState(), videoId)?.deletedDictations).toEqual([]);
+  });
+
   it("restores a deleted marker once, with all its fields", async () => {
     const marker = createMarker({ note: "arms", studentIds: ["Maya"] });
     const { store, listStoredMarkers } = await createStoreWithMarkers(marker);

@@ -2,6 +2,10 @@ import { editMarker } from "@/store/markers/markerThunks";
 import { RESULT_PATTERNS } from "@test/fakes/scriptedSpeechEngine";
 import { startTestRecording } from "@test/openRecorderSession";
 
+function createSpeech(wordCount: number) {
+  return Array.from({ length: wordCount }, (_, index) => `word${index}`).join(" ");
+}
+
 describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
   async function startRecording(options?: Parameters<typeof startTestRecording>[0]) {
     const recording = await startTestRecording(options);
@@ -119,6 +123,24 @@ describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
 
     expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 10_000, endMs: 11_600 } }]);
   });
+
+  it("counts speech that continues past the window as dictation, up to a silence", async () => {
+    const { speechEngine, getMarkers } = await startRecording();
+
+    await speechEngine.speak(`clip note ${createSpeech(30)}`);
+    await jest.advanceTimersByTimeAsync(1500);
+    await speechEngine.speak("and again everyone");
+
+    expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 10_000, endMs: 22_800 } }]);
+  });
+
+  it("counts at most 15 s of speech after the window as dictation", async () => {
+    const { speechEngine, getMarkers } = await startRecording();
+
+    await speechEngine.speak(`clip note ${createSpeech(80)}`);
+
+    expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 10_000, endMs: 31_600 } }]);
+  });
 });
 
 describe("a note", () => {
@@ -153,6 +175,16 @@ describe("a note", () => {
     speechEngine.failSession("unsupported");
 
     expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 0, endMs: 6800 } }]);
+  });
+
+  it("ends at a phrase that is too quiet to add a marker", async () => {
+    const { speechEngine, getNotes } = await startTestRecording();
+    await speechEngine.speak("clip note Maya arms");
+
+    speechEngine.emitLevel(-70);
+    await speechEngine.speak("clip note Jonah feet");
+
+    expect(await getNotes()).toEqual(["Maya arms"]);
   });
 
   it("keeps the words heard before a call", async () => {

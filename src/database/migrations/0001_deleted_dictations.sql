@@ -1,0 +1,1 @@
+ALTER TABLE `videos` ADD `deleted_dictations` text DEFAULT '[]' NOT NULL;
