@@ -74,6 +74,7 @@ CREATE TABLE `videos` (
 	`is_mirrored` integer NOT NULL,
 	`stop_reason` text,
 	`gallery_save_failure` text,
+	`deleted_dictations` text DEFAULT '[]' NOT NULL,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint

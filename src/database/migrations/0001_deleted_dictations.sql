@@ -1,1 +1,0 @@
-ALTER TABLE `videos` ADD `deleted_dictations` text DEFAULT '[]' NOT NULL;
