@@ -7,10 +7,10 @@ import { scrubTimeline } from "@test/timeline";
 
 import { getNotesPanel, layOutElement } from "./playerDriver";
 
-async function dragPanel(translationY: number) {
+async function dragPanel(translationY: number, gestureTestId = "notes-panel-pan") {
   await layOutElement("video-stage", { width: 400, height: 600 });
   await layOutElement("notes-panel", { width: 368, height: 100 });
-  await performGesture("notes-panel-pan", [
+  await performGesture(gestureTestId, [
     { translationX: 0, translationY: 0 },
     { translationX: 0, translationY },
   ]);
@@ -91,6 +91,17 @@ describe("the notes panel", () => {
     await openPlayer();
 
     await dragPanel(5000);
+
+    expect(screen.getByTestId("notes-panel")).toHaveAnimatedStyle({
+      transform: [{ translateX: 16 }, { translateY: 488 }],
+    });
+  });
+
+  it("follows a drag on a note that does not scroll", async () => {
+    await openPlayer();
+    await pressButton("Next marker");
+
+    await dragPanel(5000, "note-pan");
 
     expect(screen.getByTestId("notes-panel")).toHaveAnimatedStyle({
       transform: [{ translateX: 16 }, { translateY: 488 }],

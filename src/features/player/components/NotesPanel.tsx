@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { Text } from "@/components/ui/Text";
 import { findCurrentMarker } from "@/domain/markerNavigation";
-import { createThemedStyles, radii, shadows, sizes, spacing, typography } from "@/theme";
+import { createThemedStyles, radii, shadows, spacing, typography } from "@/theme";
 
 import { usePanelDrag } from "../hooks/usePanelDrag";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
@@ -36,49 +36,56 @@ export function NotesPanel({ placement, isHidden }: NotesPanelProps): ReactEleme
   );
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isNoteScrollable, setIsNoteScrollable] = useState(false);
-  const drag = usePanelDrag({
-    ...placement,
-    handleHeight: isNoteScrollable ? sizes.touchTarget : null,
-  });
+  const drag = usePanelDrag({ ...placement, isBodyDraggable: !isNoteScrollable });
   if (isHidden || (!marker && (isCollapsed || !isHintVisible))) return null;
 
+  // The detectors are inside the transformed view: on a phone each is a native view whose bounds
+  // would not follow the transform of its child.
   return (
-    <GestureDetector gesture={drag.gesture}>
-      <Animated.View
-        testID="notes-panel"
-        style={[styles.panel, !isCollapsed && { width: placement.width }, drag.style]}
-        onLayout={drag.onLayout}
-      >
-        {marker ? (
-          <NotesPanelHeader
-            marker={marker}
-            isCollapsed={isCollapsed}
-            onToggleCollapsed={() => setIsCollapsed(!isCollapsed)}
-          />
-        ) : (
-          <NotesPanelHint firstMarker={filter.markers[0]} />
-        )}
-        {marker && !isCollapsed && (
-          <ScrollView
-            key={marker.id}
-            testID="note-scroll-view"
-            style={styles.noteScrollView}
-            scrollEnabled={isNoteScrollable}
-            indicatorStyle="white"
-            persistentScrollbar
-            onContentSizeChange={(_width, height) => setIsNoteScrollable(height > MAX_NOTE_HEIGHT)}
-          >
-            <Text
-              variant="note"
-              color={hasNote(marker) ? "onStage" : "onStageMuted"}
-              style={styles.note}
+    <Animated.View
+      testID="notes-panel"
+      style={[styles.panel, !isCollapsed && { width: placement.width }, drag.style]}
+      onLayout={drag.onLayout}
+    >
+      <GestureDetector gesture={drag.headerGesture}>
+        <View collapsable={false}>
+          {marker ? (
+            <NotesPanelHeader
+              marker={marker}
+              isCollapsed={isCollapsed}
+              onToggleCollapsed={() => setIsCollapsed(!isCollapsed)}
+            />
+          ) : (
+            <NotesPanelHint firstMarker={filter.markers[0]} />
+          )}
+        </View>
+      </GestureDetector>
+      {marker && !isCollapsed && (
+        <GestureDetector gesture={drag.bodyGesture}>
+          <View collapsable={false} style={styles.body}>
+            <ScrollView
+              key={marker.id}
+              testID="note-scroll-view"
+              style={styles.noteScrollView}
+              scrollEnabled={isNoteScrollable}
+              indicatorStyle="white"
+              persistentScrollbar
+              onContentSizeChange={(_width, height) =>
+                setIsNoteScrollable(height > MAX_NOTE_HEIGHT)
+              }
             >
-              {getNoteText(marker, t)}
-            </Text>
-          </ScrollView>
-        )}
-      </Animated.View>
-    </GestureDetector>
+              <Text
+                variant="note"
+                color={hasNote(marker) ? "onStage" : "onStageMuted"}
+                style={styles.note}
+              >
+                {getNoteText(marker, t)}
+              </Text>
+            </ScrollView>
+          </View>
+        </GestureDetector>
+      )}
+    </Animated.View>
   );
 }
 
@@ -93,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.stagePanel,
     boxShadow: shadows.lg,
   },
-  noteScrollView: { maxHeight: MAX_NOTE_HEIGHT, marginTop: -spacing.xs, marginBottom: spacing.md },
+  body: { marginTop: -spacing.xs, marginBottom: spacing.md },
+  noteScrollView: { maxHeight: MAX_NOTE_HEIGHT },
   note: { paddingHorizontal: spacing.lg },
 }));

@@ -8,12 +8,12 @@ type PanelDragOptions = {
   /** The position of the panel until it is dragged. */
   defaultPosition: Point;
   bounds: Rect;
-  /** Limits the start of a drag to the top of the panel; null for all of it. */
-  handleHeight: number | null;
+  isBodyDraggable: boolean;
 };
 
 type PanelDrag = {
-  gesture: PanGesture;
+  headerGesture: PanGesture;
+  bodyGesture: PanGesture;
   style: AnimatedStyle<ViewStyle>;
   onLayout: (event: LayoutChangeEvent) => void;
 };
@@ -22,18 +22,22 @@ type PanelDrag = {
 export function usePanelDrag({
   defaultPosition,
   bounds,
-  handleHeight,
+  isBodyDraggable,
 }: PanelDragOptions): PanelDrag {
   const size = useSharedValue<Size>({ width: 0, height: 0 });
   const draggedPosition = useSharedValue<Point | null>(null);
 
-  const gesture = usePanGesture({
-    testID: "notes-panel-pan",
-    hitSlop: handleHeight === null ? 0 : { top: 0, height: handleHeight },
-    onUpdate: ({ changeX, changeY }) => {
-      const { x, y } = clampPosition(draggedPosition.get() ?? defaultPosition, size.get(), bounds);
-      draggedPosition.set({ x: x + changeX, y: y + changeY });
-    },
+  function movePanel({ changeX, changeY }: { changeX: number; changeY: number }): void {
+    "worklet";
+    const { x, y } = clampPosition(draggedPosition.get() ?? defaultPosition, size.get(), bounds);
+    draggedPosition.set({ x: x + changeX, y: y + changeY });
+  }
+
+  const headerGesture = usePanGesture({ testID: "notes-panel-pan", onUpdate: movePanel });
+  const bodyGesture = usePanGesture({
+    testID: "note-pan",
+    enabled: isBodyDraggable,
+    onUpdate: movePanel,
   });
 
   const style = useAnimatedStyle(() => {
@@ -45,5 +49,5 @@ export function usePanelDrag({
     size.set({ width: layout.width, height: layout.height });
   }
 
-  return { gesture, style, onLayout: handleLayout };
+  return { headerGesture, bodyGesture, style, onLayout: handleLayout };
 }
