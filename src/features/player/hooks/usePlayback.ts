@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useMemo } from "react";
 import { useAppSelector, useServices } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
 
+import { ignoreCommandsAfterDisconnect } from "../playback/ignoreCommandsAfterDisconnect";
 import { createPlaybackController, type PlaybackController } from "../playback/playbackController";
 
 /** Controls `player` at the stored volume, and pauses it when the Player is not in front. */
@@ -17,7 +18,7 @@ export function usePlayback(
   const { device } = useServices();
   const volume = useAppSelector((state) => selectSettings(state).volume);
   const playback = useMemo(
-    () => createPlaybackController(player, durationMs),
+    () => ignoreCommandsAfterDisconnect(createPlaybackController(player, durationMs)),
     [player, durationMs],
   );
   const handleFailure = useEffectEvent(onFailure);
