@@ -4,6 +4,8 @@ import { useSafeAreaInsets, type Edge } from "react-native-safe-area-context";
 
 import { useTheme } from "@/theme";
 
+import { useIsCoveredBySheet } from "./useIsCoveredBySheet";
+
 type ScreenProps = {
   background?: "screen" | "stage";
   /** The edges that are padded by their safe area inset. */
@@ -22,10 +24,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCoveredBySheet("screen");
   const getPadding = (edge: Edge): number => (edges.includes(edge) ? insets[edge] : 0);
 
   return (
     <View
+      // `aria-hidden` would otherwise change view flattening, which detaches the camera or video.
+      collapsable={false}
+      aria-hidden={isCovered}
       style={[
         styles.screen,
         {
@@ -35,6 +41,7 @@ export function Screen({
           paddingLeft: getPadding("left"),
           backgroundColor: colors[background],
         },
+        isCovered && styles.covered,
         style,
       ]}
     >
@@ -45,4 +52,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // On Android, gesture handlers receive touches through a transparent scrim.
+  covered: { pointerEvents: "none" },
 });

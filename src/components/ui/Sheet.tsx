@@ -10,8 +10,8 @@ import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 import { SheetHeader } from "./SheetHeader";
 import { SheetScrollView } from "./SheetScrollView";
 import { useHardwareBack } from "./useHardwareBack";
+import { useIsCoveredBySheet } from "./useIsCoveredBySheet";
 import { useIsLandscape } from "./useIsLandscape";
-import { useIsSheetCovered } from "./useIsSheetCovered";
 import type { SheetController } from "./useSheet";
 import { useSheetMotion } from "./useSheetMotion";
 
@@ -24,13 +24,13 @@ type SheetProps = {
   footer?: ReactNode;
   /** Replaces `controller.close` for a drag, a scrim press, the back button and the Close button. */
   onDismissRequest?: () => void;
-  /** A fixed panel height. `children` then provide their own scrolling and side padding. */
+  /** A fixed panel height. `children` then provide their own scrolling and padding. */
   height?: number;
   isScrimTransparent?: boolean;
   children: ReactNode;
 };
 
-/** A bottom sheet that covers its parent view and opens when it mounts. */
+/** A bottom sheet that opens when it mounts. Render it beside a `Screen`, not inside one. */
 export function Sheet({
   controller,
   title,
@@ -45,7 +45,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isCovered = useIsSheetCovered();
+  const isCovered = useIsCoveredBySheet("sheet");
 
   const dismiss = onDismissRequest ?? controller.close;
   const motion = useSheetMotion(controller.isClosing, dismiss);
@@ -53,12 +53,16 @@ export function Sheet({
 
   // A landscape keyboard leaves room for one input and the footer only.
   const isHeaderHidden = isKeyboardVisible && isLandscape;
+  const safeAreaPadding = {
+    paddingTop: insets.top + spacing.sm,
+    paddingRight: insets.right,
+    paddingLeft: insets.left,
+  };
   const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.lg);
 
   return (
     <View
       role="dialog"
-      aria-modal={!isCovered}
       aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={dismiss}
@@ -73,15 +77,12 @@ export function Sheet({
         onPress={dismiss}
         style={StyleSheet.absoluteFill}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, safeAreaPadding]}>
         <Animated.View
           onLayout={motion.handlePanelLayout}
           style={[
             styles.panel,
-            { height, paddingBottom },
+            height === undefined ? { paddingBottom } : { height },
             controller.isClosing && styles.closingPanel,
             motion.panelStyle,
           ]}

@@ -8,6 +8,7 @@ import { spyOnHardwareBack } from "@test/hardwareBack";
 
 import { Button } from "../Button";
 import { ConfirmSheet } from "../ConfirmSheet";
+import { Screen } from "../Screen";
 import { Sheet } from "../Sheet";
 import { SHEET_CLOSE_DURATION_MS, useSheet } from "../useSheet";
 
@@ -152,6 +153,40 @@ describe("Sheet", () => {
     await advanceTime(SHEET_CLOSE_DURATION_MS);
 
     expect(onAction).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("a Screen with a sheet beside it", () => {
+  function Route({ isSheetOpen }: { isSheetOpen: boolean }) {
+    return (
+      <GestureHandlerRootView>
+        <Screen>
+          <Button label="Play" />
+        </Screen>
+        {isSheetOpen && <MenuSheet onClosed={jest.fn()} onAction={jest.fn()} />}
+        <Button label="Undo" />
+      </GestureHandlerRootView>
+    );
+  }
+
+  it("is hidden from screen readers while the sheet is open", async () => {
+    await render(<Route isSheetOpen />);
+
+    expect(screen.queryByRole("button", { name: "Play" })).toBeNull();
+  });
+
+  it("is accessible again after the sheet has closed", async () => {
+    await render(<Route isSheetOpen />);
+
+    await screen.rerender(<Route isSheetOpen={false} />);
+
+    expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
+  });
+
+  it("leaves another sibling, such as a toast, accessible", async () => {
+    await render(<Route isSheetOpen />);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
   });
 });
 

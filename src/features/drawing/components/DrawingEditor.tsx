@@ -41,31 +41,33 @@ export function DrawingEditor({ video, marker }: DrawingEditorProps): ReactEleme
   useHardwareBack(handleCancel);
 
   return (
-    <Screen background="stage" edges={["top", "left", "right"]}>
-      <ScreenHeader
-        title={t("drawing.title", { number: marker.number })}
-        leading={
-          <Button
-            label={t("common.cancel")}
-            variant="mutedText"
-            size="medium"
-            onPress={handleCancel}
-          />
-        }
-        trailing={
-          <Button label={t("common.save")} variant="text" size="medium" onPress={handleSave} />
-        }
-      />
-      <DrawingLayout editor={editor} onEvent={dispatchEvent}>
-        <DrawingCanvas
-          key={retryCount}
-          video={video}
-          timeMs={marker.timeMs}
-          editor={editor}
-          onEvent={dispatchEvent}
-          onRetry={() => setRetryCount(retryCount + 1)}
+    <>
+      <Screen background="stage" edges={["top", "left", "right"]}>
+        <ScreenHeader
+          title={t("drawing.title", { number: marker.number })}
+          leading={
+            <Button
+              label={t("common.cancel")}
+              variant="mutedText"
+              size="medium"
+              onPress={handleCancel}
+            />
+          }
+          trailing={
+            <Button label={t("common.save")} variant="text" size="medium" onPress={handleSave} />
+          }
         />
-      </DrawingLayout>
+        <DrawingLayout editor={editor} onEvent={dispatchEvent}>
+          <DrawingCanvas
+            key={retryCount}
+            video={video}
+            timeMs={marker.timeMs}
+            editor={editor}
+            onEvent={dispatchEvent}
+            onRetry={() => setRetryCount(retryCount + 1)}
+          />
+        </DrawingLayout>
+      </Screen>
       {isConfirmingDiscard && (
         <ConfirmSheet
           title={t("drawing.discard.title")}
@@ -77,6 +79,6 @@ export function DrawingEditor({ video, marker }: DrawingEditorProps): ReactEleme
           onClosed={() => setIsConfirmingDiscard(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -32,8 +32,8 @@ export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement 
   );
 
   return (
-    <Screen background="stage" edges={isLandscape ? [] : ["top"]}>
-      <View style={styles.content} aria-hidden={isListOpen}>
+    <>
+      <Screen background="stage" edges={isLandscape ? [] : ["top"]}>
         {!isLandscape && <PlayerHeader video={video} studentId={filter.student?.id} />}
         {!isLandscape && !isListOpen && banner}
         <PlayerStage
@@ -54,7 +54,7 @@ export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement 
             <PortraitDock isShort={layout.isShort} onOpenList={() => setIsListOpen(true)} />
           </View>
         )}
-      </View>
+      </Screen>
       {isListOpen && (
         <MarkerListSheet
           height={markerListHeight}
@@ -62,12 +62,11 @@ export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement 
           onClosed={() => setIsListOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   dockArea: { justifyContent: "flex-end" },
 });

@@ -36,18 +36,20 @@ export function ExportScreen({
   });
 
   return (
-    <Screen background="stage">
-      <ScreenHeader title={t(`sharing.kinds.${request.kind}.title`)} />
-      <ExportContent
-        request={request}
-        state={state}
-        onStart={() => {
-          setIsStopRequested(false);
-          start();
-        }}
-        onCancel={cancelExport}
-        onClose={closeScreen}
-      />
+    <>
+      <Screen background="stage">
+        <ScreenHeader title={t(`sharing.kinds.${request.kind}.title`)} />
+        <ExportContent
+          request={request}
+          state={state}
+          onStart={() => {
+            setIsStopRequested(false);
+            start();
+          }}
+          onCancel={cancelExport}
+          onClose={closeScreen}
+        />
+      </Screen>
       {isStopRequested && state.status === "running" && (
         <ConfirmSheet
           title={t("sharing.leave.title")}
@@ -59,6 +61,6 @@ export function ExportScreen({
           onClosed={() => setIsStopRequested(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
