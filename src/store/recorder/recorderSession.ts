@@ -10,6 +10,7 @@ import {
   recorderChanged,
   recorderClosed,
   selectCameraStatus,
+  selectIsMuted,
   selectIsRecording,
   selectVoiceStatus,
 } from "./recorderSlice";
@@ -86,13 +87,14 @@ export function createRecorderSession(): AppThunk<RecorderSession> {
     }
 
     /** Applies what the user may have changed in the system settings. */
-    async function handleForeground(): Promise<void> {
+    async function handleForeground(wasInBackground: boolean): Promise<void> {
       const hasCamera = (await permissions.getStatus("camera")) === "granted";
       const isMuted = (await permissions.getStatus("microphone")) !== "granted";
       if (selectIsRecording(getState())) return;
+      const hasMicrophoneChanged = isMuted !== selectIsMuted(getState());
       dispatch(recorderChanged({ isMuted }));
       if (hasCamera && selectCameraStatus(getState()) === "denied") restartCamera();
-      restartVoice();
+      if (wasInBackground || hasMicrophoneChanged) restartVoice();
     }
 
     /** `inactive`, as under Control Center, changes nothing. */
@@ -101,9 +103,10 @@ export function createRecorderSession(): AppThunk<RecorderSession> {
         isInBackground = true;
         controller.stopRecording("background");
         voice.stop();
-      } else if (state === "active" && isInBackground) {
+      } else if (state === "active") {
+        const wasInBackground = isInBackground;
         isInBackground = false;
-        handleForeground().catch(handleCameraError);
+        handleForeground(wasInBackground).catch(handleCameraError);
       }
     }
 

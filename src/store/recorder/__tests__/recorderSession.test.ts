@@ -96,6 +96,17 @@ describe("recognition", () => {
     expect(speechEngine.isListening()).toBe(true);
   });
 
+  it("follows a permission that changed while the app was inactive", async () => {
+    const { device, permissions, speechEngine } = await openRecorderSession();
+
+    device.emitLifecycleState("inactive");
+    permissions.statuses.microphone = "denied";
+    device.emitLifecycleState("active");
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(speechEngine.isListening()).toBe(false);
+  });
+
   it("yields the microphone to the video when a capture is silenced", async () => {
     const { audio, camera, speechEngine, store } = await startTestRecording();
 
