@@ -9,7 +9,10 @@ import { durations } from "@/theme";
 
 const FAILURE_CODES = [...VIDEO_FILE_ERROR_CODES, "storageFull"] as const;
 
-type VideoPickerHandlers = { onPick: (file: PickedFile) => Promise<void>; onCancel: () => void };
+type VideoPickerHandlers = {
+  onPick: (file: PickedFile, signal: AbortSignal) => Promise<void>;
+  onCancel: () => void;
+};
 
 export type VideoPicker = {
   /** Null while an attempt is running. */
@@ -41,7 +44,7 @@ export function useVideoPicker({ onPick, onCancel }: VideoPickerHandlers): Video
     const allowScreenSleep = device.keepScreenAwake();
     try {
       const file = await dispatch(pickVideoFile(signal));
-      if (file) await onPick(file);
+      if (file) await onPick(file, signal);
       else onCancel();
     } catch (error) {
       if (!signal.aborted) reportFailure(error);

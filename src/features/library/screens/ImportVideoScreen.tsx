@@ -17,8 +17,10 @@ export function ImportVideoScreen({
   const dispatch = useAppDispatch();
   const sheet = useSheet(navigation.goBack);
 
-  async function importFile(file: PickedFile): Promise<void> {
-    const videoId = await dispatch(importVideo(file, t("library.importVideo.defaultTitle")));
+  async function importFile(file: PickedFile, signal: AbortSignal): Promise<void> {
+    const videoId = await dispatch(
+      importVideo(file, t("library.importVideo.defaultTitle"), signal),
+    );
     sheet.closeThen(() => {
       // The Recorder also opens this route, and must not stay mounted under Player.
       navigation.popTo("Tabs");

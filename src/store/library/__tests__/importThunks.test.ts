@@ -72,6 +72,20 @@ describe("importVideo", () => {
     expect(services.fileStorage.listAppFiles()).toEqual([]);
   });
 
+  it("leaves no row or file if it is cancelled during the thumbnail", async () => {
+    const { store, services, database, file } = await setUpImport();
+    const controller = new AbortController();
+    jest
+      .spyOn(services.frameExtractor, "saveThumbnail")
+      .mockImplementation(async () => controller.abort());
+
+    const result = store.dispatch(importVideo(file, DEFAULT_TITLE, controller.signal));
+
+    await expect(result).rejects.toMatchObject({ code: "cancelled" });
+    expect(await database.videos.listPage(null, 1)).toEqual([]);
+    expect(services.fileStorage.listAppFiles()).toEqual([]);
+  });
+
   it("leaves no file if the insert fails", async () => {
     const { store, services, file } = await setUpImport();
     jest.spyOn(services.sqlConnection, "execute").mockRejectedValue(new Error("disk I/O error"));
