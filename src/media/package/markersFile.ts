@@ -17,6 +17,7 @@ const singleLineSchema = v.pipe(
   v.transform((text) => text.replace(/\p{Cc}+/gu, " ").trim()),
 );
 
+const timeRangeSchema = v.object({ startMs: wholeNumberSchema, endMs: wholeNumberSchema });
 const versionSchema = v.object({ format: v.number() });
 const markerListSchema = v.object({ markers: v.array(v.unknown()) });
 
@@ -24,7 +25,7 @@ const markerSchema = v.object({
   timeMs: wholeNumberSchema,
   note: v.nullish(v.string(), ""),
   students: v.nullish(v.array(v.string()), []),
-  dictation: v.nullish(v.object({ startMs: wholeNumberSchema, endMs: wholeNumberSchema }), null),
+  dictation: v.nullish(timeRangeSchema, null),
   /** Null if the file has an invalid drawing. */
   drawing: v.nullish(v.pipe(v.unknown(), v.transform(parseDrawing)), []),
 });
@@ -36,6 +37,7 @@ const markersFileSchema = v.object({
   width: v.nullish(wholeNumberSchema, 0),
   height: v.nullish(wholeNumberSchema, 0),
   markers: v.array(markerSchema),
+  deletedDictations: v.nullish(v.array(timeRangeSchema), []),
 });
 
 export type PackageMarker = v.InferOutput<typeof markerSchema>;
@@ -47,6 +49,7 @@ export type MarkersFileSource = Pick<Video, "title" | "durationMs" | "width" | "
   markers: readonly Marker[];
   /** Only the names of students who are tagged in `markers` are written. */
   students: readonly Student[];
+  deletedDictations?: Video["deletedDictations"];
 };
 
 function omitIfEmpty<Item>(items: Item[]): Item[] | undefined {
@@ -63,7 +66,16 @@ export function encodeMarkersFile(source: MarkersFileSource): Uint8Array {
     dictation: marker.dictation ?? undefined,
     drawing: omitIfEmpty(marker.drawing),
   }));
-  const content = { format: FORMAT_VERSION, title, durationMs, width, height, markers };
+  const deletedDictations = omitIfEmpty(source.deletedDictations ?? []);
+  const content = {
+    format: FORMAT_VERSION,
+    title,
+    durationMs,
+    width,
+    height,
+    markers,
+    deletedDictations,
+  };
   return new TextEncoder().encode(JSON.stringify(content));
 }
 

@@ -72,9 +72,8 @@ function createPackageTask({ video, markers, students }: ExportSource): ExportTa
     estimatedBytes: video.sizeBytes,
     async writeOutput(outputUri, services, options) {
       const videoUri = await getReadableUri(video, services);
-      const { title, durationMs, width, height } = video;
       await writePackage(
-        { videoUri, outputUri, title, durationMs, width, height, markers, students },
+        { ...video, videoUri, outputUri, markers, students },
         services.fileStorage,
         options,
       );

@@ -38,7 +38,14 @@ export function importPackage(
       const paths = await dispatch(storeVideoFile(id, { uri, extension, ...metadata }));
       throwIfAborted(options.signal);
 
-      const video = buildVideo({ id, title, origin: "received", ...metadata, ...paths });
+      const video = buildVideo({
+        id,
+        title,
+        origin: "received",
+        deletedDictations: markersFile.deletedDictations,
+        ...metadata,
+        ...paths,
+      });
       const students = selectStudents(getState());
       const received = buildReceivedMarkers(markersFile.markers, video, students, device.createId);
       await dispatch(addVideo(video, received.markers, received.newStudents));

@@ -26,9 +26,10 @@ export function useHighlights(video: Video, selection: MarkerSelection): Highlig
   const selectedMarkers = markers.filter((marker) => isMarkerSelected(marker, selection));
   const otherMarkers = markers.filter((marker) => !isMarkerSelected(marker, selection));
   const ranges = getHighlightRanges(selectedMarkers, leadInSec * 1000, video.durationMs);
+  const isFiltered = selection.studentId !== undefined || selection.markerId !== undefined;
   const hasOtherDictation = containsDictation(ranges, [
     ...otherMarkers.flatMap(({ dictation }) => dictation ?? []),
-    ...video.deletedDictations,
+    ...(isFiltered ? video.deletedDictations : []),
   ]);
   const includeAudio = audioOverride ?? !hasOtherDictation;
 

@@ -9,6 +9,7 @@ import { createVideoFile } from "@test/fixtures/videoFile";
 import { createReceiver } from "./createReceiver";
 
 const SENDER_STUDENTS = [{ id: "sender-zoe", name: "Zoë" }];
+const SENDER_VIDEO = createVideo({ deletedDictations: [{ startMs: 1000, endMs: 4000 }] });
 
 /** Writes a package with the app's own writer, as another phone would. */
 async function sendPackage(markers: Partial<Marker>[], videoBytes = PACKAGE_VIDEO) {
@@ -16,11 +17,19 @@ async function sendPackage(markers: Partial<Marker>[], videoBytes = PACKAGE_VIDE
   const uris = { videoUri: "file:///video", outputUri: "file:///package" };
   fileStorage.setBytes(uris.videoUri, videoBytes);
   const content = { markers: markers.map(createMarker), students: SENDER_STUDENTS };
-  await writePackage({ ...createVideo(), ...content, ...uris }, fileStorage, {});
+  await writePackage({ ...SENDER_VIDEO, ...content, ...uris }, fileStorage, {});
   return fileStorage.getBytes(uris.outputUri);
 }
 
 describe("the received video", () => {
+  it("keeps the sender's deletedDictations", async () => {
+    const { receiveBytes } = await createReceiver();
+
+    const { video } = await receiveBytes(await sendPackage([]));
+
+    expect(video).toMatchObject({ deletedDictations: SENDER_VIDEO.deletedDictations });
+  });
+
   it("takes its title from markers.json and its metadata from the file", async () => {
     const { receiveBytes } = await createReceiver();
     const videoBytes = createVideoFile({ durationMs: 200_000, rotationDegrees: 90, frameRate: 60 });
