@@ -58,7 +58,7 @@ describe("a package from another app", () => {
 
     await act(() => services.incomingFiles.deliverUri(uri));
 
-    expect(await screen.findByText("Already in your Library")).toBeOnTheScreen();
+    expect(await screen.findByText("Already in your library")).toBeOnTheScreen();
     expect(await listReceivedTitles(database)).toEqual(["Tuesday jazz"]);
   });
 });

@@ -67,7 +67,7 @@ describe("playback states", () => {
 
     await failPlayback();
 
-    expect(screen.getByText("Video file is missing")).toBeOnTheScreen();
+    expect(screen.getByText("This video is missing")).toBeOnTheScreen();
   });
 
   it("offers Retry if the video cannot be loaded", async () => {
@@ -154,8 +154,8 @@ describe("an unavailable video", () => {
 describe("a recording that stopped by itself", () => {
   it.each([
     { stopReason: "call", text: /A call stopped/ },
-    { stopReason: "background", text: /stopped in the background/ },
-    { stopReason: "storage", text: /storage is nearly full/ },
+    { stopReason: "background", text: /Leaving the app/ },
+    { stopReason: "storage", text: /Low space/ },
     { stopReason: "camera", text: /The camera stopped/ },
     { stopReason: "crash", text: /was recovered/ },
   ] as const)("explains the reason $stopReason", async ({ stopReason, text }) => {
@@ -188,7 +188,7 @@ describe("a recording that is not in the gallery", () => {
     await pressButton("Save to gallery");
 
     expect(services.gallery.listAssetIds()).toHaveLength(1);
-    expect(screen.queryByText("Not saved to the gallery")).toBeNull();
+    expect(screen.queryByText("Not saved to your gallery")).toBeNull();
   });
 
   it("reports a save that fails again", async () => {
@@ -197,7 +197,7 @@ describe("a recording that is not in the gallery", () => {
 
     await pressButton("Save to gallery");
 
-    expect(screen.getByText("Still couldn’t save to the gallery.")).toBeOnTheScreen();
+    expect(screen.getByText("Still couldn’t save to your gallery.")).toBeOnTheScreen();
   });
 
   it("plays the app's copy, and keeps it, until the Player closes", async () => {

@@ -74,7 +74,7 @@ describe("storage", () => {
   it("below 100 MB prevents a recording and says why", async () => {
     await openWithFreeBytes(80e6);
 
-    expect(screen.getByText("Not enough storage to record")).toBeOnTheScreen();
+    expect(screen.getByText("Not enough space to record")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Start recording" })).toBeDisabled();
   });
 });
@@ -159,6 +159,6 @@ describe("the end of a recording", () => {
 
     await pressButton("Stop recording");
 
-    expect(await screen.findByText("Not saved to the gallery")).toBeOnTheScreen();
+    expect(await screen.findByText("Not saved to your gallery")).toBeOnTheScreen();
   });
 });

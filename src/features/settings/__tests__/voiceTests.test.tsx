@@ -42,7 +42,7 @@ describe("the mic test", () => {
     jest.spyOn(services.audio, "startMetering").mockRejectedValueOnce(new Error("input is in use"));
     await pressButton("Start mic test");
 
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(services.audio.isMetering).toBe(true);
   });
