@@ -74,7 +74,7 @@ describe('the "Voice marking off" banner', () => {
   it("switches the wake phrase on", async () => {
     await openRecorder({ settings: { wakeEnabled: false } });
 
-    await pressButton("Switch on");
+    await pressButton("Turn on");
 
     expect(screen.getByText(/^Voice ready/)).toBeOnTheScreen();
   });
@@ -97,10 +97,18 @@ describe('the "Voice marking off" banner', () => {
     const { speak, speechEngine } = await startRecording();
     await act(() => speechEngine.failSession("notAllowed"));
 
-    await pressButton("Try again");
+    await pressButton("Retry");
     await speak("clip note");
 
     expect(await screen.findByText(/^Marker 1 at/)).toBeOnTheScreen();
+  });
+
+  it("can be dismissed before a recording, to uncover the viewfinder", async () => {
+    await openWithAvailability("unsupported");
+
+    await pressButton("Dismiss");
+
+    expect(screen.queryByText("Voice marking off")).not.toBeOnTheScreen();
   });
 
   it("leaves only the indicator when it is dismissed during a recording", async () => {

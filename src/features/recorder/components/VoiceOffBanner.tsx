@@ -51,7 +51,7 @@ export function VoiceOffBanner({
       title={t("voice.off.title")}
       message={t(`voice.off.reasons.${reason}`)}
       action={getAction()}
-      onDismiss={isRecording ? () => setIsDismissed(true) : undefined}
+      onDismiss={() => setIsDismissed(true)}
     />
   );
 }
