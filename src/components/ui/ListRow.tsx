@@ -2,7 +2,7 @@ import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { opacities, spacing } from "@/theme";
+import { opacities, sizes, spacing } from "@/theme";
 
 import { Icon, type IconSource } from "./Icon";
 import { IconBadge } from "./IconBadge";
@@ -20,6 +20,11 @@ type ListRowProps = {
   trailing?: ReactNode;
   disabled?: boolean;
 };
+
+const COLUMN_GAP = 14;
+
+/** The distance from the left edge of a row with an icon to its title. */
+export const LIST_ROW_LABEL_INSET = sizes.touchTarget + COLUMN_GAP;
 
 export function ListRow({
   title,
@@ -73,7 +78,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 14,
+    gap: COLUMN_GAP,
     minHeight: 56,
     paddingVertical: spacing.sm + spacing.xxs,
   },

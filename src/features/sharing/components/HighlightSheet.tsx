@@ -12,8 +12,8 @@ import type { Video } from "@/domain/video";
 
 import { useHighlights } from "../hooks/useHighlights";
 import { useVideoAvailability } from "../hooks/useVideoAvailability";
-import { HighlightsCard } from "./HighlightsCard";
 import { HighlightSummary } from "./HighlightSummary";
+import { SoundSwitch } from "./SoundSwitch";
 
 type HighlightSheetProps = {
   video: Video;
@@ -48,9 +48,8 @@ export function HighlightSheet({
 
   return (
     <Sheet controller={sheet} title={t("sharing.moment.title")} footer={footer}>
-      <HighlightsCard sound={sound}>
-        {range && <HighlightSummary video={video} marker={marker} range={range} />}
-      </HighlightsCard>
+      {range && <HighlightSummary video={video} marker={marker} range={range} />}
+      <SoundSwitch {...sound} />
       {availability !== "available" && (
         <Banner tone="warning" message={t(`sharing.noVideo.${availability}`)} />
       )}

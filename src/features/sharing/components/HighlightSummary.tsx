@@ -43,6 +43,6 @@ export function HighlightSummary({ video, marker, range }: HighlightSummaryProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   labels: { flex: 1, gap: spacing.xxs },
 });

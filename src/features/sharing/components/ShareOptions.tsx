@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { ListRow } from "@/components/ui/ListRow";
+import { LIST_ROW_LABEL_INSET, ListRow } from "@/components/ui/ListRow";
 import type { ExportRequest, MarkerSelection } from "@/domain/exportRequest";
 import { getTotalDurationMs } from "@/domain/highlights";
 import { formatDuration } from "@/domain/timecode";
@@ -15,8 +15,8 @@ import { spacing } from "@/theme";
 import type { ShareConditions } from "../getUnavailableReason";
 import { useHighlights } from "../hooks/useHighlights";
 import { ExportRow } from "./ExportRow";
-import { HighlightsCard } from "./HighlightsCard";
 import { ShareSection } from "./ShareSection";
+import { SoundSwitch } from "./SoundSwitch";
 
 type ShareOptionsProps = {
   video: Video;
@@ -41,16 +41,6 @@ export function ShareOptions({
   const videoId = video.id;
   const rowProps = { conditions, onExport };
 
-  const highlightsRow = (
-    <ExportRow
-      {...rowProps}
-      request={highlights.request}
-      subtitle={t("sharing.kinds.highlights.subtitle", {
-        duration: formatDuration(getTotalDurationMs(highlights.ranges)),
-      })}
-    />
-  );
-
   return (
     <>
       <ShareSection title={t("sharing.sections.notes")}>
@@ -69,13 +59,14 @@ export function ShareOptions({
         />
       </ShareSection>
       <ShareSection title={t("sharing.sections.video")}>
-        {hasMarkers && hasVideo ? (
-          <HighlightsCard sound={highlights.sound} style={styles.card}>
-            {highlightsRow}
-          </HighlightsCard>
-        ) : (
-          highlightsRow
-        )}
+        <ExportRow
+          {...rowProps}
+          request={highlights.request}
+          subtitle={t("sharing.kinds.highlights.subtitle", {
+            duration: formatDuration(getTotalDurationMs(highlights.ranges)),
+          })}
+        />
+        {hasMarkers && hasVideo && <SoundSwitch {...highlights.sound} style={styles.sound} />}
         <ExportRow
           {...rowProps}
           request={{ kind: "burnIn", videoId }}
@@ -100,5 +91,6 @@ export function ShareOptions({
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: -spacing.md, marginTop: spacing.sm },
+  // The indent shows that the switch applies to the row above it only.
+  sound: { marginLeft: LIST_ROW_LABEL_INSET, marginBottom: spacing.xs },
 });

@@ -1,30 +1,28 @@
-import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon";
-import VolumeOffIcon from "@hugeicons/core-free-icons/VolumeOffIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
 import { Switch } from "@/components/ui/Switch";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/theme";
+import { createThemedStyles, radii, spacing } from "@/theme";
 
 import type { SoundChoice } from "../hooks/useHighlights";
+
+type SoundSwitchProps = SoundChoice & { style?: StyleProp<ViewStyle> };
 
 export function SoundSwitch({
   includeAudio,
   hasOtherDictation,
   onChange,
-}: SoundChoice): ReactElement {
+  style,
+}: SoundSwitchProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const position = includeAudio ? "on" : "off";
   const color = includeAudio && hasOtherDictation ? "warningText" : "textMuted";
 
   return (
-    <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon icon={includeAudio ? VolumeHighIcon : VolumeOffIcon} color={color} />
-      </View>
+    <View style={[styles.row, style]}>
       <View style={styles.labels}>
         <Text variant="label">{t("sharing.sound.label")}</Text>
         <Text variant="caption" color={color} aria-live="polite">
@@ -40,9 +38,16 @@ export function SoundSwitch({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
-  // The icon and the labels align with those of the `ListRow` above.
-  icon: { alignItems: "center", width: 44, marginRight: 14 },
-  labels: { flex: 1, marginRight: spacing.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.md,
+    borderColor: colors.cardBorder,
+  },
+  labels: { flex: 1 },
+}));
