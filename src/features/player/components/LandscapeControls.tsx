@@ -18,6 +18,7 @@ import {
   durations,
   MAX_CONTROL_FONT_SCALE,
   radii,
+  shadows,
   sizes,
   spacing,
 } from "@/theme";
@@ -175,8 +176,11 @@ const useStyles = createThemedStyles((colors) => {
       bottom: LANDSCAPE_BAR_HEIGHT + spacing.sm,
       width: POPOVER_WIDTH,
       padding: spacing.sm,
+      borderWidth: 1,
       borderRadius: radii.xl,
+      borderColor: colors.controlFill,
       backgroundColor: colors.dock,
+      boxShadow: shadows.lg,
     },
     bar: {
       position: "absolute",

@@ -38,13 +38,16 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <Timeline style={styles.timeline} />
-      <TransportControls playButtonSize={isShort ? sizes.control : PLAY_BUTTON_SIZE} />
+      <TransportControls
+        playButtonSize={isShort ? sizes.control : PLAY_BUTTON_SIZE}
+        buttonStyle={styles.transportButton}
+      />
       {(!isShort || areToolsExpanded) && (
         <ReviewTools>
           <VolumeControl />
         </ReviewTools>
       )}
-      <View style={styles.actions}>
+      <View style={[styles.actions, isShort && styles.shortActions]}>
         {isShort && (
           <IconButton
             icon={SlidersHorizontalIcon}
@@ -93,7 +96,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.dock,
   },
-  timeline: { marginHorizontal: -TRACK_INSET, marginBottom: -spacing.xs },
+  timeline: { marginHorizontal: -TRACK_INSET, marginBottom: spacing.xs },
+  transportButton: { flex: 1 },
   actions: { flexDirection: "row", gap: spacing.sm },
+  shortActions: { marginTop: spacing.xs },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import NextIcon from "@hugeicons/core-free-icons/NextIcon";
 import PreviousIcon from "@hugeicons/core-free-icons/PreviousIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { CaptionedButton } from "@/components/media/CaptionedButton";
 import type { IconSource } from "@/components/ui/Icon";
@@ -29,7 +29,16 @@ const SKIP_ICONS: Record<SkipStepSec, { back: IconSource; forward: IconSource }>
   15: { back: GoBackward15SecIcon, forward: GoForward15SecIcon },
 };
 
-export function TransportControls({ playButtonSize }: { playButtonSize: number }): ReactElement {
+type TransportControlsProps = {
+  playButtonSize: number;
+  /** Applies to the four buttons around Play. */
+  buttonStyle?: StyleProp<ViewStyle>;
+};
+
+export function TransportControls({
+  playButtonSize,
+  buttonStyle,
+}: TransportControlsProps): ReactElement {
   const { t } = useTranslation();
   const { filter, skipBack, skipForward, jumpToPreviousMarker, jumpToNextMarker } = useReview();
   const skipSec = useAppSelector((state) => selectSettings(state).skipSec);
@@ -48,12 +57,14 @@ export function TransportControls({ playButtonSize }: { playButtonSize: number }
         aria-label={t("player.previousMarker")}
         color="marker"
         disabled={!hasPrevious}
+        style={buttonStyle}
         onPress={jumpToPreviousMarker}
       />
       <IconButton
         icon={SKIP_ICONS[skipSec].back}
         label={t("player.skipBack", { seconds: skipSec })}
         iconSize={SKIP_ICON_SIZE}
+        style={buttonStyle}
         onPress={skipBack}
       />
       <PlayButton size={playButtonSize} />
@@ -61,6 +72,7 @@ export function TransportControls({ playButtonSize }: { playButtonSize: number }
         icon={SKIP_ICONS[skipSec].forward}
         label={t("player.skipForward", { seconds: skipSec })}
         iconSize={SKIP_ICON_SIZE}
+        style={buttonStyle}
         onPress={skipForward}
       />
       <CaptionedButton
@@ -69,6 +81,7 @@ export function TransportControls({ playButtonSize }: { playButtonSize: number }
         aria-label={t("player.nextMarker")}
         color="marker"
         disabled={!hasNext}
+        style={buttonStyle}
         onPress={jumpToNextMarker}
       />
     </View>
