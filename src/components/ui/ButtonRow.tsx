@@ -1,21 +1,22 @@
-import { Children, type ReactElement, type ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
 
-/** Lays out buttons side by side in columns of equal width. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+type ButtonRowProps = { children: [secondary: ReactElement, primary: ReactElement] };
+
+/** Lays out two buttons side by side. The primary one receives more of the spare width. */
+export function ButtonRow({ children: [secondary, primary] }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        (child) => child !== null && <View style={styles.column}>{child}</View>,
-      )}
+      <View style={styles.secondary}>{secondary}</View>
+      <View style={styles.primary}>{primary}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
-  column: { flex: 1 },
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 2, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/theme";
 
@@ -17,6 +17,9 @@ type EmptyStateProps = {
   children?: ReactNode;
 };
 
+/** In a shorter window, a full-size icon would push the buttons out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
 export function EmptyState({
   icon,
   title,
@@ -24,6 +27,8 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -31,8 +36,14 @@ export function EmptyState({
       contentContainerStyle={styles.container}
     >
       <View style={styles.content}>
-        <IconBadge icon={icon} size={72} tone={tone} />
-        <Text role="heading" variant="title" color="heading" align="center" style={styles.title}>
+        <IconBadge icon={icon} size={isCompact ? 56 : 72} tone={tone} />
+        <Text
+          role="heading"
+          variant="title"
+          color="heading"
+          align="center"
+          style={!isCompact && styles.title}
+        >
           {title}
         </Text>
         <Text color="textMuted" align="center">

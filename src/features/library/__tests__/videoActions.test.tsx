@@ -57,11 +57,11 @@ describe("Rename", () => {
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Spring show");
   });
 
-  it("asks before a dismissal discards a typed title", async () => {
+  it.each(["Close", "Cancel"])("asks before %s discards a typed title", async (buttonName) => {
     await renderApp({ videos: [{}] });
 
     await typeTitle("Spring show");
-    await pressSheetButton("Close");
+    await pressSheetButton(buttonName);
 
     expect(screen.getByText("Discard the new title?")).toBeOnTheScreen();
   });

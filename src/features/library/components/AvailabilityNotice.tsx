@@ -82,16 +82,16 @@ export function AvailabilityNotice({
       {availability === "missing" && (
         <ButtonRow>
           <Button
-            label={t("library.availability.relink")}
-            variant="tinted"
-            size="medium"
-            onPress={() => navigation.navigate("RelinkVideo", { videoId })}
-          />
-          <Button
             label={t("common.remove")}
             variant="outline"
             size="medium"
             onPress={() => navigation.navigate("DeleteVideo", { videoId })}
+          />
+          <Button
+            label={t("library.availability.relink")}
+            variant="tinted"
+            size="medium"
+            onPress={() => navigation.navigate("RelinkVideo", { videoId })}
           />
         </ButtonRow>
       )}

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { Divider } from "@/components/ui/Divider";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/ToastProvider";
@@ -47,7 +46,6 @@ export function LibraryMenuScreen({
           disabled={isPicking}
           onPress={() => void openSharedFile()}
         />
-        <Divider />
         <ListRow
           icon={ImageAdd01Icon}
           title={t("library.menu.importVideo")}

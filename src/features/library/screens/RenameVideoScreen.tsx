@@ -43,15 +43,20 @@ export function RenameVideoScreen({
     }
   }
 
+  function requestDismissal(): void {
+    if (hasUnsavedTitle) setIsConfirmingDiscard(true);
+    else sheet.close();
+  }
+
   return (
     <>
       <Sheet
         controller={sheet}
         title={t("library.rename.title")}
-        onDismissRequest={hasUnsavedTitle ? () => setIsConfirmingDiscard(true) : undefined}
+        onDismissRequest={requestDismissal}
         footer={
           <ButtonRow>
-            <Button label={t("common.cancel")} variant="outline" onPress={sheet.close} />
+            <Button label={t("common.cancel")} variant="outline" onPress={requestDismissal} />
             <Button label={t("common.save")} onPress={() => void saveTitle()} />
           </ButtonRow>
         }

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Divider } from "@/components/ui/Divider";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSheet } from "@/components/ui/useSheet";
@@ -31,7 +30,6 @@ export function VideoMenuScreen({
           title={t("common.rename")}
           onPress={() => sheet.closeThen(() => navigation.navigate("RenameVideo", { videoId }))}
         />
-        <Divider />
         <ListRow
           icon={Delete02Icon}
           tone="danger"

@@ -51,7 +51,11 @@ export function FailureNotice({ failure, onRetry, onClose }: FailureNoticeProps)
       message={getMessage(t, failure)}
     >
       {canRetry && <Button label={t("common.retry")} onPress={onRetry} />}
-      <Button label={t("common.close")} variant={canRetry ? "text" : "filled"} onPress={onClose} />
+      <Button
+        label={t("common.close")}
+        variant={canRetry ? "outline" : "filled"}
+        onPress={onClose}
+      />
     </EmptyState>
   );
 }

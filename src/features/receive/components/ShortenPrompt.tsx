@@ -27,7 +27,7 @@ export function ShortenPrompt({ summary, onConfirm, onCancel }: ShortenPromptPro
       message={sentences.filter(Boolean).join(" ")}
     >
       <Button label={t("receive.shorten.confirm")} onPress={onConfirm} />
-      <Button label={t("common.cancel")} variant="text" onPress={onCancel} />
+      <Button label={t("common.cancel")} variant="outline" onPress={onCancel} />
     </EmptyState>
   );
 }

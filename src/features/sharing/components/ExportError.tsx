@@ -17,7 +17,7 @@ export function ExportError({ failure, onRetry, onClose }: ExportErrorProps): Re
   const actions = (
     <>
       <Button label={t("common.retry")} onPress={onRetry} />
-      <Button label={t("common.close")} variant="text" onPress={onClose} />
+      <Button label={t("common.close")} variant="outline" onPress={onClose} />
     </>
   );
 
