@@ -44,14 +44,18 @@ export function StudentFilterChips({
       contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
     >
       <Chip
-        label={formatLabel(t("common.allStudents"), totalCount)}
+        label={t("common.allStudents")}
+        count={totalCount}
+        aria-label={formatLabel(t("common.allStudents"), totalCount)}
         isSelected={selectedStudentId === null}
         onPress={() => onSelect(null)}
       />
       {students.map(({ id, name }) => (
         <Chip
           key={id}
-          label={formatLabel(name, countsByStudentId?.[id])}
+          label={name}
+          count={countsByStudentId?.[id]}
+          aria-label={formatLabel(name, countsByStudentId?.[id])}
           isSelected={id === selectedStudentId}
           onPress={() => onSelect(id)}
         />

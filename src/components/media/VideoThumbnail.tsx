@@ -19,6 +19,9 @@ type VideoThumbnailProps = {
   children?: ReactNode;
 };
 
+/** A centered crop of a portrait frame would cut off the dancer's head. */
+const CROP_POSITION = { top: "35%", left: "50%" };
+
 export function VideoThumbnail({
   uri,
   durationMs,
@@ -38,6 +41,7 @@ export function VideoThumbnail({
           recyclingKey={uri}
           alt=""
           contentFit="cover"
+          contentPosition={CROP_POSITION}
           transition={durations.fastMs}
           style={StyleSheet.absoluteFill}
         />

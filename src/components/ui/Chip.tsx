@@ -9,6 +9,8 @@ import { Text } from "./Text";
 
 type ChipProps = {
   label: string;
+  /** Follows `label`, and stays whole when `label` is truncated. */
+  count?: number;
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconSource;
@@ -19,6 +21,7 @@ const CHIP_HEIGHT = 36;
 
 export function Chip({
   label,
+  count,
   onPress,
   isSelected,
   icon,
@@ -40,6 +43,15 @@ export function Chip({
       <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {count !== undefined && (
+        <Text
+          variant="bodySmall"
+          color={isSelected ? foreground : "textMuted"}
+          style={styles.count}
+        >
+          {count}
+        </Text>
+      )}
     </ScalePressable>
   );
 }
@@ -51,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    maxWidth: 280,
+    maxWidth: 220,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 14,
     borderWidth: 1,
@@ -61,4 +73,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
+  count: { marginLeft: spacing.xxs },
 }));
