@@ -1,11 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import type { NumberedMarker } from "@/domain/marker";
-import { DOUBLE_TAP_MS } from "@/lib/doubleTap";
+import { createDoubleTapDetector } from "@/lib/doubleTap";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMarker, restoreMarker } from "@/store/markers/markerThunks";
 import { spacing } from "@/theme";
@@ -38,14 +38,13 @@ export function MarkerList({
   const insets = useSafeAreaInsets();
   const showToast = useToast();
   const reportFailure = useFailureToast();
-  const lastDeletionAtMsRef = useRef(-Infinity);
+  const [detectDoubleTap] = useState(createDoubleTapDetector);
 
   const { listRef, onLoad, stopFollowing } = useFollowMarker(markers, currentMarkerId);
 
   async function deleteWithUndo(marker: NumberedMarker): Promise<void> {
     // The next row's Delete button moves under the finger, and Undo restores only one marker.
-    if (performance.now() - lastDeletionAtMsRef.current < DOUBLE_TAP_MS) return;
-    lastDeletionAtMsRef.current = performance.now();
+    if (detectDoubleTap()) return;
 
     await dispatch(deleteMarker(marker));
     showToast({
