@@ -244,6 +244,6 @@ describe("a note file", () => {
     await pressSheetButton("Export subtitles or a spreadsheet");
     await pressSheetButton("SRT subtitles");
 
-    expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
   });
 });
