@@ -150,6 +150,9 @@
 }
 
 .panel select {
+  appearance: none;
+  background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m4 6 4 4 4-4' fill='none' stroke='navy' stroke-width='1.5'/%3E%3C/svg%3E")
+    right 10px center / 16px no-repeat;
   color: var(--primary);
   font-family: var(--semibold);
 }

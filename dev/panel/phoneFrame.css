@@ -7,6 +7,7 @@
 }
 
 .phone-controls {
+  position: relative;
   display: flex;
   align-items: center;
   gap: 12px;

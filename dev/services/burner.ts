@@ -3,7 +3,7 @@ import { ServiceError, throwIfAborted } from "@/services/ServiceError";
 
 import { findBlob, writeBlob } from "../browser/fileStore";
 import { waitForTimeout } from "../browser/waitForTimeout";
-import { throwIfExportShouldFail, throwIfStorageFull } from "../simulator/faults";
+import { throwIfExportShouldFail, throwIfStorageFull, waitForStorage } from "../simulator/faults";
 
 const STEP_COUNT = 30;
 const STEP_DURATION_MS = 120;
@@ -19,7 +19,10 @@ export const burner: Burner = {
     for (let step = 1; step <= STEP_COUNT; step += 1) {
       await waitForTimeout(STEP_DURATION_MS);
       throwIfAborted(signal);
-      if (step > STEP_COUNT / 2) throwIfExportShouldFail();
+      if (step > STEP_COUNT / 2) {
+        await waitForStorage();
+        throwIfExportShouldFail();
+      }
       onProgress?.(step / STEP_COUNT);
     }
     throwIfStorageFull(source.size);

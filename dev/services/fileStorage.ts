@@ -10,7 +10,7 @@ import {
   readBlob,
   writeBlob,
 } from "../browser/fileStore";
-import { throwIfExportShouldFail, throwIfStorageFull } from "../simulator/faults";
+import { throwIfExportShouldFail, throwIfStorageFull, waitForStorage } from "../simulator/faults";
 import { phone } from "../simulator/phone";
 import { updateCrc32 } from "./crc32";
 
@@ -27,6 +27,7 @@ async function openForReading(uri: string): Promise<ReadableFile> {
 }
 
 async function openForWriting(uri: string): Promise<WritableFile> {
+  await waitForStorage();
   if (uri.endsWith(".floornote")) throwIfExportShouldFail();
 
   let content = new Blob();
@@ -69,6 +70,7 @@ export const fileStorage: FileStorage = {
     await writeBlob(uri, blob);
   },
   async moveFile(sourceUri, destinationUri) {
+    await waitForStorage();
     await writeBlob(destinationUri, await readBlob(sourceUri));
     await deleteEntry(sourceUri);
   },

@@ -40,10 +40,12 @@ export const gallery: Gallery = {
 
   async getAvailability(assetId) {
     if (isAccessDenied()) return "accessDenied";
-    return (await findBlob(assetId)) ? "available" : "missing";
+    if (!(await findBlob(assetId))) return "missing";
+    return phone.getState().isGalleryOffloaded ? "inCloud" : "available";
   },
 
   async getReadableUri(assetId) {
+    phone.setState({ isGalleryOffloaded: false });
     const availability = await gallery.getAvailability(assetId);
     if (availability !== "available") {
       throw new ServiceError("sourceUnavailable", `assetId ${assetId} is ${availability}`);

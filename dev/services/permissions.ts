@@ -1,6 +1,6 @@
 import type { PermissionName, Permissions, PermissionStatus } from "@/services/permissions";
 
-import { phone } from "../simulator/phone";
+import { phone, waitForPhoneState } from "../simulator/phone";
 
 function getStatus(name: PermissionName): Promise<PermissionStatus> {
   return Promise.resolve(phone.getState().permissions[name]);
@@ -8,7 +8,10 @@ function getStatus(name: PermissionName): Promise<PermissionStatus> {
 
 export const permissions: Permissions = {
   getStatus,
-  request: getStatus,
+  async request(name) {
+    await waitForPhoneState((state) => state.permissions[name] !== "undetermined");
+    return getStatus(name);
+  },
   openSystemSettings() {
     phone.setState({ areSettingsRequested: true });
     return Promise.resolve();

@@ -50,7 +50,7 @@ export function createSpeechEngine(): SpeechEngine {
   }
 
   return {
-    getAvailability: () => Promise.resolve("available"),
+    getAvailability: () => Promise.resolve(phone.getState().speechAvailability),
     downloadLanguage: () => Promise.resolve(),
     start: startSession,
     abort() {

@@ -1,12 +1,16 @@
 import { ServiceError } from "@/services/ServiceError";
 
-import { phone } from "./phone";
+import { phone, waitForPhoneState } from "./phone";
 
 export function throwIfStorageFull(sizeBytes: number): void {
   const { freeBytes } = phone.getState();
   if (sizeBytes > freeBytes) {
     throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
   }
+}
+
+export function waitForStorage(): Promise<void> {
+  return waitForPhoneState(({ isStoragePaused }) => !isStoragePaused);
 }
 
 /** Throws once for each call of `simulator.failNextExport`. */

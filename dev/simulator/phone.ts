@@ -1,14 +1,16 @@
 import type { LifecycleState, OrientationMode } from "@/services/device";
-import type { PermissionName } from "@/services/permissions";
+import type { PermissionName, PermissionStatus } from "@/services/permissions";
+import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { hostWindow } from "../browser/hostWindow";
 import { createEmitter, type Emitter } from "./emitter";
 
-export type PermissionDecision = "granted" | "denied";
-
 export type PhoneState = {
-  permissions: Record<PermissionName, PermissionDecision>;
+  permissions: Record<PermissionName, PermissionStatus>;
   freeBytes: number;
+  isStoragePaused: boolean;
+  isGalleryOffloaded: boolean;
+  speechAvailability: SpeechAvailability;
   isSpeaking: boolean;
   isInCall: boolean;
   shouldFailNextExport: boolean;
@@ -43,6 +45,9 @@ function createPhone(): Phone {
   let state: PhoneState = {
     permissions: { camera: "granted", microphone: "granted", gallery: "granted" },
     freeBytes: DEFAULT_FREE_BYTES,
+    isStoragePaused: false,
+    isGalleryOffloaded: false,
+    speechAvailability: "available",
     isSpeaking: false,
     isInCall: false,
     shouldFailNextExport: false,
@@ -69,3 +74,15 @@ hostWindow.simulatedPhone ??= createPhone();
 
 /** The device state. The panel and the stand-ins inside the phone frame share one instance. */
 export const phone = hostWindow.simulatedPhone;
+
+export function waitForPhoneState(predicate: (state: PhoneState) => boolean): Promise<void> {
+  if (predicate(phone.getState())) return Promise.resolve();
+
+  return new Promise((resolve) => {
+    const unsubscribe = phone.stateChanges.subscribe(() => {
+      if (!predicate(phone.getState())) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -1,10 +1,11 @@
 import { createTaskQueue } from "@/lib/taskQueue";
-import type { PermissionName } from "@/services/permissions";
+import type { PermissionName, PermissionStatus } from "@/services/permissions";
+import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { buildFileUri, deleteEntry } from "../browser/fileStore";
 import { waitForTimeout } from "../browser/waitForTimeout";
 import { copyToInbox } from "./inbox";
-import { type PermissionDecision, phone } from "./phone";
+import { phone } from "./phone";
 
 const WORD_DURATION_MS = 260;
 const CALL_DURATION_MS = 3000;
@@ -32,8 +33,9 @@ function simulateSpeech(text: string): Promise<void> {
   });
 }
 
-function setPermission(name: PermissionName, decision: PermissionDecision): void {
-  const permissions = { ...phone.getState().permissions, [name]: decision };
+/** A request for an `undetermined` permission stays pending until its status is set again. */
+function setPermission(name: PermissionName, status: PermissionStatus): void {
+  const permissions = { ...phone.getState().permissions, [name]: status };
   phone.setState({ permissions, areSettingsRequested: false });
   simulateForegrounding();
 }
@@ -41,6 +43,15 @@ function setPermission(name: PermissionName, decision: PermissionDecision): void
 function setFreeBytes(byteCount: number): void {
   phone.setState({ freeBytes: byteCount });
   simulateForegrounding();
+}
+
+/** Keeps exports, package imports and the saving of a recording in progress while true. */
+function setStoragePaused(isStoragePaused: boolean): void {
+  phone.setState({ isStoragePaused });
+}
+
+function setSpeechAvailability(speechAvailability: SpeechAvailability): void {
+  phone.setState({ speechAvailability });
 }
 
 /** Simulates a phone call of `CALL_DURATION_MS`. */
@@ -53,6 +64,12 @@ function interruptRecording(): void {
 
 async function deleteGalleryAssets(): Promise<void> {
   await deleteEntry(buildFileUri("gallery"));
+  simulateForegrounding();
+}
+
+/** Moves all assets to iCloud, until the app downloads one. */
+function offloadGalleryAssets(): void {
+  phone.setState({ isGalleryOffloaded: true });
   simulateForegrounding();
 }
 
@@ -85,8 +102,11 @@ export const simulator = {
   simulateSpeech,
   setPermission,
   setFreeBytes,
+  setStoragePaused,
+  setSpeechAvailability,
   interruptRecording,
   deleteGalleryAssets,
+  offloadGalleryAssets,
   failNextExport,
   openFile,
   getLastSharedFile,
