@@ -8,6 +8,7 @@ import {
   getVideo,
   openVideo,
   pressButton,
+  sayPhrase,
   waitForFrame,
 } from "./support/app";
 import { test } from "./support/test";
@@ -30,10 +31,6 @@ async function startRecording(page: Page) {
   await expect(page.getByText("Voice ready")).toBeVisible();
   await pressButton(page, "Start recording");
   await recordForSeconds(page, 1);
-}
-
-async function sayPhrase(page: Page, phrase: string) {
-  await page.evaluate((text) => window.simulator.simulateSpeech(text), phrase);
 }
 
 /** Presses Next, waits for the frame at the time in the notes panel, and returns its pixels. */

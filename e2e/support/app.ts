@@ -6,6 +6,10 @@ export async function pressButton(root: Page | FrameLocator, name: string | RegE
   await root.getByRole("button", { name, exact: true }).click();
 }
 
+export async function sayPhrase(page: Page, phrase: string) {
+  await page.evaluate((text) => window.simulator.simulateSpeech(text), phrase);
+}
+
 /** Returns the video of the frontmost screen. */
 export function getVideo(page: Page) {
   return page.getByTestId("video-stage").last().locator("video");
