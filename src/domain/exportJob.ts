@@ -15,3 +15,7 @@ export type ExportJob = {
   error: string | null;
   createdAt: string;
 };
+
+export function isExportJobActive({ state }: ExportJob): boolean {
+  return state === "queued" || state === "running";
+}

@@ -1,11 +1,15 @@
 import { type Resolution, RESOLUTIONS } from "./settings";
 
+function sortResolutions(resolutions: readonly Resolution[]): Resolution[] {
+  return RESOLUTIONS.filter((resolution) => resolutions.includes(resolution));
+}
+
 /** Returns the highest supported resolution up to `preferred`, or else the lowest supported one. */
 export function chooseResolution(
   preferred: Resolution,
   supported: readonly Resolution[],
 ): Resolution {
-  const ascending = RESOLUTIONS.filter((resolution) => supported.includes(resolution));
+  const ascending = sortResolutions(supported);
   const upToPreferred = ascending.filter(
     (resolution) => RESOLUTIONS.indexOf(resolution) <= RESOLUTIONS.indexOf(preferred),
   );
@@ -17,6 +21,6 @@ export function getNextResolution(
   current: Resolution,
   supported: readonly Resolution[],
 ): Resolution {
-  const ascending = RESOLUTIONS.filter((resolution) => supported.includes(resolution));
+  const ascending = sortResolutions(supported);
   return ascending[ascending.indexOf(current) + 1] ?? ascending[0] ?? current;
 }

@@ -1,9 +1,10 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { Asset } from "expo-media-library";
 import { Platform } from "react-native";
 
 import type { VideoAvailability } from "@/domain/video";
 import type { FileStorage } from "@/services/fileStorage";
+import { assertSpaceForGalleryCopy } from "@/services/freeSpace";
 import type { Gallery } from "@/services/gallery";
 import { ServiceError } from "@/services/ServiceError";
 import { FileSupport } from "@modules/floornote-native";
@@ -12,16 +13,11 @@ import { canAddToGallery, getGalleryAccess } from "./galleryAccess";
 import { detectStorageFull } from "./storageFull";
 import { pickVideo } from "./videoPicker";
 
-async function saveVideo(fileUri: string): Promise<string> {
+async function saveVideo(fileStorage: FileStorage, fileUri: string): Promise<string> {
   if (!(await canAddToGallery())) {
     throw new ServiceError("galleryDenied", "gallery write permission is not granted");
   }
-  // A copy that runs out of space can leave a partial entry in the gallery.
-  const sizeBytes = new File(fileUri).size;
-  const freeBytes = Paths.availableDiskSpace;
-  if (sizeBytes > freeBytes) {
-    throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
-  }
+  assertSpaceForGalleryCopy(fileStorage, new File(fileUri).size);
   const asset = await detectStorageFull(() => Asset.create(fileUri));
   return asset.id;
 }
@@ -64,5 +60,10 @@ async function getReadableUri(assetId: string): Promise<string> {
 }
 
 export function createGallery(fileStorage: FileStorage): Gallery {
-  return { saveVideo, getAvailability, getReadableUri, pickVideo: () => pickVideo(fileStorage) };
+  return {
+    saveVideo: (fileUri) => saveVideo(fileStorage, fileUri),
+    getAvailability,
+    getReadableUri,
+    pickVideo: () => pickVideo(fileStorage),
+  };
 }

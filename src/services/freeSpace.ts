@@ -1,8 +1,9 @@
 import { CodedError } from "@/lib/CodedError";
 
 import type { FileStorage } from "./fileStorage";
+import { ServiceError } from "./ServiceError";
 
-/** Unlike the code `storageFull`, it is thrown before anything is written. */
+/** Thrown before anything is written. Unlike the code `storageFull`, it carries both sizes. */
 export class InsufficientSpaceError extends CodedError<"insufficientSpace"> {
   readonly requiredBytes: number;
   readonly freeBytes: number;
@@ -17,4 +18,12 @@ export class InsufficientSpaceError extends CodedError<"insufficientSpace"> {
 export function assertFreeSpace(fileStorage: FileStorage, requiredBytes: number): void {
   const freeBytes = fileStorage.getFreeBytes();
   if (requiredBytes > freeBytes) throw new InsufficientSpaceError(requiredBytes, freeBytes);
+}
+
+/** Throws the code `storageFull`. A copy that runs out of space can leave a partial gallery entry. */
+export function assertSpaceForGalleryCopy(fileStorage: FileStorage, sizeBytes: number): void {
+  const freeBytes = fileStorage.getFreeBytes();
+  if (sizeBytes > freeBytes) {
+    throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
+  }
 }

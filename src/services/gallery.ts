@@ -1,5 +1,7 @@
 import type { VideoAvailability } from "@/domain/video";
 
+export const GALLERY_SAVE_ERROR_CODES = ["galleryDenied", "storageFull"] as const;
+
 export type PickedVideo = {
   /** A copy in the cache directory, which the caller must move or delete. */
   uri: string;

@@ -1,3 +1,5 @@
+import { isExportJobActive } from "@/domain/exportJob";
+
 import type { AppThunk } from "../types";
 import { deleteExpiredOutputs, deleteTemporaryFiles } from "./exportFiles";
 
@@ -10,8 +12,9 @@ export function cleanUpExports(): AppThunk<Promise<void>> {
     await deleteTemporaryFiles(fileStorage);
     await deleteExpiredOutputs(fileStorage);
 
-    for (const { id, state, outputPath } of await exportJobs.listAll()) {
-      if (state === "queued" || state === "running") {
+    for (const job of await exportJobs.listAll()) {
+      const { id, outputPath } = job;
+      if (isExportJobActive(job)) {
         await exportJobs.update(id, { state: "failed", error: "interrupted" });
         continue;
       }

@@ -1,6 +1,8 @@
 import type { GallerySaveFailure } from "@/domain/video";
 import { getErrorCode } from "@/lib/CodedError";
 import { logError } from "@/lib/logError";
+import { assertSpaceForGalleryCopy } from "@/services/freeSpace";
+import { GALLERY_SAVE_ERROR_CODES } from "@/services/gallery";
 import type { Services } from "@/services/services";
 
 import type { AppThunk } from "../types";
@@ -14,14 +16,13 @@ export async function saveOutputToGallery(
   { fileStorage, gallery, permissions }: Services,
   { outputPath, sizeBytes }: OutputFile,
 ): Promise<GalleryOutcome> {
-  // A copy that runs out of space can leave a partial entry in the gallery.
-  if (sizeBytes > fileStorage.getFreeBytes()) return "storageFull";
   try {
+    assertSpaceForGalleryCopy(fileStorage, sizeBytes);
     await permissions.request("gallery");
     await gallery.saveVideo(fileStorage.getCacheUri(outputPath));
     return "saved";
   } catch (error) {
-    const failure = getErrorCode(error, ["galleryDenied", "storageFull"]);
+    const failure = getErrorCode(error, GALLERY_SAVE_ERROR_CODES);
     if (failure === "unknown") logError("saveOutputToGallery", error);
     return failure;
   }

@@ -37,6 +37,10 @@ export function createRecordingController(onDiscard: () => void): AppThunk<Recor
       }),
     );
 
+    function isStorageFull(): boolean {
+      return getStorageLevel(fileStorage.getFreeBytes()) === "full";
+    }
+
     /** Returns whether `event` applied to the current phase. */
     function sendEvent(event: RecordingEvent): boolean {
       const previous = selectRecording(getState());
@@ -59,8 +63,8 @@ export function createRecordingController(onDiscard: () => void): AppThunk<Recor
         });
 
       // This event applies only if the camera has ended the recording by itself.
-      const isFull = getStorageLevel(fileStorage.getFreeBytes()) === "full";
-      sendEvent({ type: "stop", reason: isFull ? "storage" : "camera", nowMs: performance.now() });
+      const reason = isStorageFull() ? "storage" : "camera";
+      sendEvent({ type: "stop", reason, nowMs: performance.now() });
       const elapsedMs = activeMarking.getElapsedMs();
       marking = undefined;
       await activeMarking.finish();
@@ -105,7 +109,7 @@ export function createRecordingController(onDiscard: () => void): AppThunk<Recor
     return {
       voice,
       startRecording(title) {
-        if (getStorageLevel(fileStorage.getFreeBytes()) === "full") return;
+        if (isStorageFull()) return;
         if (!sendEvent({ type: "start" })) return;
         runRecording(title).catch((error: unknown) => {
           logError("startRecording", error);

@@ -1,4 +1,4 @@
-import type { StopReason, Video } from "@/domain/video";
+import { DEFAULT_FRAME_RATE, type StopReason, type Video } from "@/domain/video";
 import { logError } from "@/lib/logError";
 import { VideoFileError } from "@/media/VideoFileError";
 import { readVideoMetadata, type VideoFileMetadata } from "@/media/videoMetadata";
@@ -9,7 +9,7 @@ import type { AppThunk } from "../types";
 import { findStoredVideoUri, storeVideoFile } from "../videos/storeVideoFile";
 import { updateVideo } from "../videos/videoThunks";
 
-const ESTIMATED_FORMAT = { width: 1920, height: 1080, frameRate: 30 };
+const ESTIMATED_FORMAT = { width: 1920, height: 1080, frameRate: DEFAULT_FRAME_RATE };
 
 export type EndedRecording = {
   video: Pick<Video, "id" | "createdAt">;

@@ -1,7 +1,8 @@
 import { getErrorCode } from "@/lib/CodedError";
 import { logError } from "@/lib/logError";
 import { isCompleteCopy } from "@/media/compareFiles";
-import { ServiceError } from "@/services/ServiceError";
+import { assertSpaceForGalleryCopy } from "@/services/freeSpace";
+import { GALLERY_SAVE_ERROR_CODES } from "@/services/gallery";
 import type { Services } from "@/services/services";
 
 import type { AppThunk } from "../types";
@@ -42,10 +43,7 @@ async function createGalleryCopy(
   localPath: string,
   sizeBytes: number,
 ): Promise<string> {
-  const freeBytes = services.fileStorage.getFreeBytes();
-  if (sizeBytes > freeBytes) {
-    throw new ServiceError("storageFull", `sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
-  }
+  assertSpaceForGalleryCopy(services.fileStorage, sizeBytes);
   const localUri = services.fileStorage.getDocumentUri(localPath);
   const assetId = await services.gallery.saveVideo(localUri);
   if ((await verifyGalleryCopy(services, localUri, assetId)) === "incomplete") {
@@ -88,7 +86,7 @@ export function saveVideoToGallery(id: string): AppThunk<Promise<void>> {
         await dispatch(updateVideo(id, { galleryAssetId, gallerySaveFailure: null }));
       }
     } catch (error) {
-      const changes = { gallerySaveFailure: getErrorCode(error, ["galleryDenied", "storageFull"]) };
+      const changes = { gallerySaveFailure: getErrorCode(error, GALLERY_SAVE_ERROR_CODES) };
       if (changes.gallerySaveFailure === "unknown") logError("saveVideoToGallery", error);
       // The failure is shown even if the database write fails for the same reason.
       dispatch(videoChanged({ id, changes }));

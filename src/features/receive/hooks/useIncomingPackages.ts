@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import { logError } from "@/lib/logError";
+import { hasActiveExportJob } from "@/store/exports/hasActiveExportJob";
 import { useAppDispatch, useAppSelector, useServices } from "@/store/hooks";
-import { hasActiveExportJob } from "@/store/receive/hasActiveExportJob";
 import { selectIsRecording } from "@/store/recorder/recorderSlice";
 
 type RouteName = keyof ReactNavigation.RootParamList;
