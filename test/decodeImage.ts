@@ -29,13 +29,13 @@ export async function decodeImage(bytes: Uint8Array | undefined) {
     return `#${Buffer.from(channels).toString("hex")}`;
   };
 
-  const words = new Uint32Array(Uint8Array.from(pixels).buffer);
+  const pixelValues = new Uint32Array(Uint8Array.from(pixels).buffer);
 
   /** Returns the bounding box of the pixels whose 32-bit value satisfies `predicate`. */
-  const findBounds = (predicate: (word: number) => boolean) => {
+  const findBounds = (predicate: (pixelValue: number) => boolean) => {
     const bounds = { left: width, top: height, right: 0, bottom: 0 };
-    words.forEach((word, index) => {
-      if (!predicate(word)) return;
+    pixelValues.forEach((pixelValue, index) => {
+      if (!predicate(pixelValue)) return;
       const x = index % width;
       const y = (index - x) / width;
       if (x < bounds.left) bounds.left = x;
@@ -51,7 +51,7 @@ export async function decodeImage(bytes: Uint8Array | undefined) {
     height,
     getRgba,
     getColor,
-    findPaintedBounds: () => findBounds((word) => word !== 0),
-    findWhiteBounds: () => findBounds((word) => word === 0xffffffff),
+    findPaintedBounds: () => findBounds((pixelValue) => pixelValue !== 0),
+    findWhiteBounds: () => findBounds((pixelValue) => pixelValue === 0xffffffff),
   };
 }

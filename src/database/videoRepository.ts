@@ -23,7 +23,7 @@ export type VideoRepository = {
   listPage: (cursor: VideoCursor | null, limit: number) => Promise<VideoSummary[]>;
   listUnfinishedRecordings: () => Promise<VideoSummary[]>;
   /** Lists the finished videos that have both copies, or are recordings with only the app's. */
-  listPendingGalleryMoves: () => Promise<VideoSummary[]>;
+  listPendingGallerySaves: () => Promise<VideoSummary[]>;
   /** Inserts a video, its markers and the students that they introduce, atomically. */
   insert: (
     video: Video,
@@ -64,7 +64,7 @@ export function createVideoRepository(orm: Orm): VideoRepository {
       return listVideos(eq(videos.status, "recording"));
     },
 
-    listPendingGalleryMoves() {
+    listPendingGallerySaves() {
       return listVideos(
         and(
           eq(videos.status, "ready"),

@@ -76,8 +76,8 @@ function appendPenPoint(points: FramePoint[], point: FramePoint): FramePoint[] {
   if (arePointsEqual(point, points.at(-1))) return points;
 
   const isAtLimit = points.length >= POINT_COUNT_RANGES.pen.maximum;
-  const keptPoints = isAtLimit ? points.filter((_, index) => index % 2 === 0) : points;
-  return [...keptPoints, point];
+  const retainedPoints = isAtLimit ? points.filter((_, index) => index % 2 === 0) : points;
+  return [...retainedPoints, point];
 }
 
 function startDrag(state: EditorState, point: FramePoint): Draft {

@@ -18,7 +18,7 @@ export type AngleLabel = {
   fontSize: number;
   centerX: number;
   baselineY: number;
-  plate: Rect & { radius: number };
+  background: Rect & { radius: number };
 };
 
 /** All values are in the unit of the frame size, with the origin at the frame's top left. */
@@ -40,7 +40,7 @@ const ARROWHEAD_LENGTH_FACTOR = 4.5;
 
 const ARROWHEAD_SPREAD_RADIANS = Math.PI / 6;
 
-// Text in these colors has a contrast below 4.5 on the dark plate.
+// Text in these colors has a contrast below 4.5 on the dark background.
 const LOW_CONTRAST_COLORS: readonly DrawingColor[] = ["red", "blue"];
 
 function formatNumber(value: number): string {
@@ -55,17 +55,20 @@ function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-function getDirection(from: Point, to: Point): number {
+function getDirectionRadians(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
-function translatePoint({ x, y }: Point, direction: number, distance: number): Point {
-  return { x: x + Math.cos(direction) * distance, y: y + Math.sin(direction) * distance };
+function translatePoint({ x, y }: Point, directionRadians: number, distance: number): Point {
+  return {
+    x: x + Math.cos(directionRadians) * distance,
+    y: y + Math.sin(directionRadians) * distance,
+  };
 }
 
 /** Returns the rotation about `vertex` from `start` to `end`: -π to π, clockwise on screen. */
 function getSweepRadians(start: Point, vertex: Point, end: Point): number {
-  const difference = getDirection(vertex, end) - getDirection(vertex, start);
+  const difference = getDirectionRadians(vertex, end) - getDirectionRadians(vertex, start);
   return Math.atan2(Math.sin(difference), Math.cos(difference));
 }
 
@@ -85,11 +88,11 @@ function buildPenPath(start: Point, followingPoints: readonly Point[]): string {
 
 function buildArrowPath(tail: Point, tip: Point, strokeWidth: number): string {
   const headLength = Math.min(strokeWidth * ARROWHEAD_LENGTH_FACTOR, getDistance(tail, tip) / 2);
-  const direction = getDirection(tip, tail);
+  const directionRadians = getDirectionRadians(tip, tail);
   const head = [
-    translatePoint(tip, direction - ARROWHEAD_SPREAD_RADIANS, headLength),
+    translatePoint(tip, directionRadians - ARROWHEAD_SPREAD_RADIANS, headLength),
     tip,
-    translatePoint(tip, direction + ARROWHEAD_SPREAD_RADIANS, headLength),
+    translatePoint(tip, directionRadians + ARROWHEAD_SPREAD_RADIANS, headLength),
   ];
   return `${buildPolylinePath([tail, tip])} ${buildPolylinePath(head)}`;
 }
@@ -133,10 +136,10 @@ function buildAngleLabel(
   const width = fontSize * (0.6 * text.length + 1);
   const height = fontSize * 1.7;
 
-  const direction = getDirection(vertex, start) + sweepRadians / 2 + Math.PI;
+  const directionRadians = getDirectionRadians(vertex, start) + sweepRadians / 2 + Math.PI;
   const gap = fontSize * 0.9;
-  const preferredX = vertex.x + Math.cos(direction) * (width / 2 + gap) - width / 2;
-  const preferredY = vertex.y + Math.sin(direction) * (height / 2 + gap) - height / 2;
+  const preferredX = vertex.x + Math.cos(directionRadians) * (width / 2 + gap) - width / 2;
+  const preferredY = vertex.y + Math.sin(directionRadians) * (height / 2 + gap) - height / 2;
   const x = clamp(preferredX, 0, frame.width - width);
   const y = clamp(preferredY, 0, frame.height - height);
 
@@ -146,7 +149,7 @@ function buildAngleLabel(
     fontSize,
     centerX: x + width / 2,
     baselineY: y + height / 2 + fontSize * 0.36,
-    plate: { x, y, width, height, radius: height / 3 },
+    background: { x, y, width, height, radius: height / 3 },
   };
 }
 

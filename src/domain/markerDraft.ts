@@ -20,7 +20,7 @@ type DraftTime = Pick<MarkerDraft, "timeText" | "timeMs">;
 
 export type TimeError = "invalidFormat" | "pastEnd";
 
-export function createDraft({ timeMs, note }: Marker): MarkerDraft {
+export function createMarkerDraft({ timeMs, note }: Marker): MarkerDraft {
   return { timeText: formatTimecode(timeMs), timeMs, note, tagOverrides: {} };
 }
 

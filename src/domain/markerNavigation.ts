@@ -1,20 +1,20 @@
 import type { NumberedMarker } from "./marker";
 import type { TimeRange } from "./timeRange";
 
-/** A seek can land this much before its target. */
+/** A seek can end this much before its target. */
 export const EARLY_TOLERANCE_MS = 50;
 const LATE_TOLERANCE_MS = 500;
 export const DURATION_AFTER_MARKER_MS = 4000;
 export const DRAWING_DURATION_MS = 1000;
 
 /** The positions for which a marker stays the active one. */
-export type MarkerRange = TimeRange & { markerId: string };
+export type ActiveMarkerRange = TimeRange & { markerId: string };
 
 export type Playhead = {
   positionMs: number;
   /** Set by a jump to a marker and cleared by any other seek. */
-  jump: MarkerRange | null;
-  loop: MarkerRange | null;
+  jump: ActiveMarkerRange | null;
+  loop: ActiveMarkerRange | null;
 };
 
 type Markers = readonly NumberedMarker[];
@@ -31,16 +31,16 @@ export function getLoopRange(
   marker: NumberedMarker,
   leadInMs: number,
   durationMs: number,
-): MarkerRange {
+): ActiveMarkerRange {
   return { markerId: marker.id, ...getMarkerRange(marker.timeMs, leadInMs, durationMs) };
 }
 
-/** Returns the range from the landing point to `LATE_TOLERANCE_MS` after the marker, inclusive. */
+/** Returns the range from the seek target to `LATE_TOLERANCE_MS` after the marker, inclusive. */
 export function getJumpRange(
   marker: NumberedMarker,
   leadInMs: number,
   durationMs: number,
-): MarkerRange {
+): ActiveMarkerRange {
   return {
     markerId: marker.id,
     startMs: getMarkerRange(marker.timeMs, leadInMs, durationMs).startMs,

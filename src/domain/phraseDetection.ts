@@ -46,7 +46,7 @@ export function detectPhrases(
   const newPhrases = spans.filter(
     ({ firstPosition }) => previousPhrase === null || firstPosition > previousPhrase.lastPosition,
   );
-  // A revision can change the word count of the reported phrase, or garble it so that it no longer
+  // A revision can change the word count of the reported phrase, or alter it so that it no longer
   // matches. Its words stay out of the note in both cases.
   const revisedPhrase =
     previousPhrase &&

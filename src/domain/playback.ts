@@ -1,6 +1,6 @@
 import { clamp } from "@/lib/clamp";
 
-import { isPositionInRange, type MarkerRange, type Playhead } from "./markerNavigation";
+import { isPositionInRange, type ActiveMarkerRange, type Playhead } from "./markerNavigation";
 import type { VideoMetadata } from "./video";
 
 export const PLAYBACK_SPEEDS = [0.25, 0.5, 0.75, 1, 1.5, 2] as const;
@@ -19,8 +19,8 @@ export type PlaybackState = Playhead & {
 export type PlaybackEvent =
   | { type: "load" | "play" | "fail" | "scrubStart" | "scrubEnd" }
   | { type: "pause" | "end" | "progress" | "seek"; positionMs: number }
-  | { type: "jump"; jump: MarkerRange }
-  | { type: "loopChange"; loop: MarkerRange | null }
+  | { type: "jump"; jump: ActiveMarkerRange }
+  | { type: "loopChange"; loop: ActiveMarkerRange | null }
   | { type: "speedChange"; speed: PlaybackSpeed };
 
 export const INITIAL_PLAYBACK_STATE: PlaybackState = {
@@ -35,7 +35,7 @@ export const INITIAL_PLAYBACK_STATE: PlaybackState = {
 function movePlayhead(
   state: PlaybackState,
   positionMs: number,
-  jump: MarkerRange | null,
+  jump: ActiveMarkerRange | null,
 ): PlaybackState {
   const { status, loop } = state;
   return {
@@ -83,7 +83,7 @@ export function transitionPlayback(state: PlaybackState, event: PlaybackEvent): 
  * Returns a time in the frame that is `frameCount` frames from the one at `positionMs`. It is the
  * first whole millisecond after the frame's start, because Android truncates a seek target.
  */
-export function getFrameStepTime(
+export function getFrameStepTimeMs(
   positionMs: number,
   frameCount: number,
   { frameRate, durationMs }: Pick<VideoMetadata, "frameRate" | "durationMs">,

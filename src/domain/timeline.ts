@@ -14,7 +14,7 @@ export function convertTimeToX(timeMs: number, { width, durationMs }: TimelineSc
   return durationMs > 0 ? clamp(timeMs / durationMs, 0, 1) * width : 0;
 }
 
-export function convertXToTime(x: number, { width, durationMs }: TimelineScale): number {
+export function convertXToTimeMs(x: number, { width, durationMs }: TimelineScale): number {
   "worklet";
   return Math.round(clamp(x / width, 0, 1) * durationMs);
 }

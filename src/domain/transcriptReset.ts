@@ -9,10 +9,10 @@ const FIRST_RESULT_WORD_COUNT = 3;
 /** Two results with more words in common belong to one utterance. */
 const MAX_COINCIDENT_WORD_COUNT = 5;
 /** Letters are compared because a revision can join or respell words, as in "clipnote". */
-const OPENING_LETTER_COUNT = 3;
+const PREFIX_LETTER_COUNT = 3;
 
-function getOpening(keys: readonly string[]): string {
-  return keys.join("").slice(0, OPENING_LETTER_COUNT);
+function getPrefix(keys: readonly string[]): string {
+  return keys.join("").slice(0, PREFIX_LETTER_COUNT);
 }
 
 /**
@@ -27,14 +27,14 @@ export function isTranscriptReset(
   const commonCount = findCommonSubsequence(previousKeys, nextKeys).length;
   if (commonCount === previousKeys.length || commonCount > MAX_COINCIDENT_WORD_COUNT) return false;
 
-  const keepsMajority = commonCount > previousKeys.length / 2;
+  const sharesMostWords = commonCount > previousKeys.length / 2;
   if (pauseMs >= REVISION_TIMEOUT_MS) {
-    return !keepsMajority || nextKeys.length <= previousKeys.length;
+    return !sharesMostWords || nextKeys.length <= previousKeys.length;
   }
 
-  const keepsOpening = getOpening(previousKeys) === getOpening(nextKeys);
-  const keepsEnding = previousKeys.slice(-2).every((key) => nextKeys.includes(key));
-  const isUnrelated = !keepsMajority && !keepsOpening && !keepsEnding;
+  const sharesPrefix = getPrefix(previousKeys) === getPrefix(nextKeys);
+  const sharesLastWords = previousKeys.slice(-2).every((key) => nextKeys.includes(key));
+  const isUnrelated = !sharesMostWords && !sharesPrefix && !sharesLastWords;
   if (pauseMs >= UTTERANCE_GAP_MS) {
     const onlyRepeatsWords = commonCount === nextKeys.length;
     return isUnrelated || (onlyRepeatsWords && nextKeys.length <= FIRST_RESULT_WORD_COUNT);

@@ -41,7 +41,7 @@ async function launchApp(): Promise<void> {
   await screen.findByText("No videos yet");
 }
 
-/** Records a class with one spoken marker on a fresh install, and ends in the Player. */
+/** Records a class with one spoken marker on a new installation, and ends in the Player. */
 async function recordClass(): Promise<void> {
   await launchApp();
   await pressButton("Record");

@@ -5,7 +5,7 @@ import { pressButton, renderApp } from "../renderApp";
 import { scrubTimeline } from "../timeline";
 
 describe("acceptance check 1: empty start", () => {
-  it('shows "No videos yet" with Record and Import on a fresh install', async () => {
+  it('shows "No videos yet" with Record and Import on a new installation', async () => {
     await renderApp();
 
     expect(screen.getByRole("heading", { name: "No videos yet" })).toBeOnTheScreen();

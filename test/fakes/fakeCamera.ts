@@ -97,7 +97,7 @@ export function createFakeCamera(fileStorage: FakeFileStorage) {
     getViewfinderProps: () => viewfinderProps,
     rejectRecording: (output: CameraOutput) =>
       endRecording(output)?.reject(new Error("the camera failed during the recording")),
-    /** Ends the recording as the death of the process does: its promise never settles. */
+    /** Ends the recording as process termination does: its promise never settles. */
     abandonRecording: (output: CameraOutput) => {
       endRecording(output);
     },

@@ -92,7 +92,7 @@ export function createScriptedSpeechEngine() {
     emitLevel: (levelDbfs: number) => events.emit({ type: "level", levelDbfs }),
     endSession,
     failSession,
-    /** Drops the session and every listener, as the death of the process does. */
+    /** Drops the session and every listener, as process termination does. */
     reset() {
       session = null;
       events = createEmitter();

@@ -18,7 +18,7 @@ export type MockVideoOptions = {
   loadError: string | null;
   /** Time for which the player still reports the old position after a seek. */
   seekDelayMs: number;
-  /** Added to each seek target; negative for a player that lands early. */
+  /** Added to each seek target; negative for a player that undershoots it. */
   seekOffsetMs: number;
 };
 
@@ -85,10 +85,10 @@ export class MockVideoPlayer {
     this.assertNotReleased();
     const { durationMs, seekDelayMs, seekOffsetMs } = this.options;
     const targetMs = Math.round(timeSec * 1000);
-    const landingMs = clamp(targetMs + seekOffsetMs, 0, durationMs);
+    const actualMs = clamp(targetMs + seekOffsetMs, 0, durationMs);
     this.seekTargetsMs.push(targetMs);
     if (seekDelayMs === 0) {
-      this.positionMs = landingMs;
+      this.positionMs = actualMs;
       if (this.status === "idle" && this.uri !== null) this.setStatus("readyToPlay");
       return;
     }
@@ -96,7 +96,7 @@ export class MockVideoPlayer {
     if (this.platform === "android") this.setStatus("loading");
     clearTimeout(this.seekTimer);
     this.seekTimer = setTimeout(() => {
-      this.positionMs = landingMs;
+      this.positionMs = actualMs;
       this.setStatus("readyToPlay");
     }, seekDelayMs);
   }

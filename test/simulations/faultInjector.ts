@@ -10,16 +10,16 @@ export function createFaultInjector(services: FakeServices) {
   let fault: Fault | null = null;
 
   async function crash(): Promise<never> {
-    // SQLite discards the open transaction of a dead process. Without one, this statement fails.
+    // SQLite discards the open transaction of a terminated process. Without one, this statement fails.
     await Promise.allSettled([sqlConnection.execute("ROLLBACK", [])]);
     return new Promise(() => undefined);
   }
 
-  function createStep<Parameters extends unknown[], Result>(
+  function createStep<Arguments extends unknown[], Result>(
     name: string,
-    operation: (...parameters: Parameters) => Promise<Result>,
+    operation: (...parameters: Arguments) => Promise<Result>,
   ) {
-    return async (...parameters: Parameters) => {
+    return async (...parameters: Arguments) => {
       const stepIndex = steps.push(name) - 1;
       if (fault?.kind === "crash" && stepIndex >= fault.stepIndex) return crash();
       if (stepIndex === fault?.stepIndex) throw new Error(`injected failure of ${name}`);

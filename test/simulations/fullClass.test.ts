@@ -6,7 +6,7 @@ const MARKER_COUNT = 100;
 const MARKERS_PER_FAILURE = 5;
 const LEVEL_INTERVAL_MS = 500;
 
-const CLASS_TALK = [
+const CLASS_UTTERANCES = [
   "five six seven eight",
   "and drop and spin and reach",
   "drop your chin and soften the knees",
@@ -36,7 +36,7 @@ function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   return item;
 }
 
-/** Teaches the class, and returns the time and note of each marker that the teacher asked for. */
+/** Speaks for `CLASS_DURATION_MS`, and returns the expected time and note of each marker. */
 async function simulateClass({ speechEngine }: Recording) {
   const expectedMarkers: { timeMs: number; note: string }[] = [];
   let utteranceCount = 0;
@@ -48,9 +48,9 @@ async function simulateClass({ speechEngine }: Recording) {
     if (speechEngine.isListening() && !isStalled()) speechEngine.emitLevel(-30);
   }, LEVEL_INTERVAL_MS);
 
-  async function talkUntil(endMs: number) {
+  async function speakUntil(endMs: number) {
     while (performance.now() < endMs) {
-      if (!isStalled()) await speechEngine.speak(getCyclicItem(CLASS_TALK, utteranceCount));
+      if (!isStalled()) await speechEngine.speak(getCyclicItem(CLASS_UTTERANCES, utteranceCount));
       await jest.advanceTimersByTimeAsync(600);
       utteranceCount += 1;
     }
@@ -64,9 +64,9 @@ async function simulateClass({ speechEngine }: Recording) {
 
   for (let index = 0; index < MARKER_COUNT; index += 1) {
     const sectionStartMs = (index * CLASS_DURATION_MS) / MARKER_COUNT;
-    await talkUntil(sectionStartMs + 10_000);
+    await speakUntil(sectionStartMs + 10_000);
     if (index % MARKERS_PER_FAILURE === 0) injectFailure(getCyclicItem(FAILURES, index));
-    await talkUntil(sectionStartMs + 30_000);
+    await speakUntil(sectionStartMs + 30_000);
 
     const phrase = getCyclicItem(PHRASES, index);
     const note = getCyclicItem(NOTES, index);
@@ -75,11 +75,11 @@ async function simulateClass({ speechEngine }: Recording) {
     await speechEngine.speak(`${phrase} ${note}`);
     await jest.advanceTimersByTimeAsync(1500);
   }
-  await talkUntil(CLASS_DURATION_MS);
+  await speakUntil(CLASS_DURATION_MS);
   return expectedMarkers;
 }
 
-describe("a 90-minute class with continuous talk and 20 engine failures", () => {
+describe("a 90-minute class with continuous speech and 20 engine failures", () => {
   it.each(RESULT_PATTERNS)(
     "has its 100 spoken markers and no others with %s results",
     async (resultPattern) => {

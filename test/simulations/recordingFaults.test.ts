@@ -13,7 +13,7 @@ import { createFaultInjector, type Fault } from "./faultInjector";
 
 const RECORDING_DURATION_MS = 10_000;
 
-/** Records a class with two markers under `fault`, and returns what the user was entitled to. */
+/** Records a class with two markers under `fault`, and returns the data that must persist. */
 async function recordWithFault(services: FakeServices, fault: Fault | null) {
   const injector = createFaultInjector(services);
   const { session, store } = await openRecorderSession({ services: injector.services });

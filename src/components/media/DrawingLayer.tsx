@@ -15,7 +15,7 @@ type DrawingLayerProps = Size & {
 };
 
 function Label({ label }: { label: AngleLabel }): ReactElement {
-  const { radius, ...bounds } = label.plate;
+  const { radius, ...bounds } = label.background;
   return (
     <G>
       <Rect {...bounds} rx={radius} fill={stageColors.stagePanel} />

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { estimateRemainingMs, type ProgressSample } from "@/lib/timeLeft";
+import { estimateRemainingMs, type ProgressSample } from "@/lib/remainingTime";
 
 const ESTIMATE_INTERVAL_MS = 1000;
 

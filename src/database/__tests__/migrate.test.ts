@@ -6,7 +6,7 @@ import { createSqlConnection } from "@test/fakes/sqlConnection";
 import { applyMigrations } from "../migrate";
 import bundledMigrations from "../migrations/statements.json";
 
-const firstMigration = ["CREATE TABLE notes (text)", "INSERT INTO notes VALUES ('kept')"];
+const firstMigration = ["CREATE TABLE notes (text)", "INSERT INTO notes VALUES ('arms')"];
 
 let connection: SqlConnection;
 
@@ -19,7 +19,7 @@ describe("applyMigrations", () => {
   it("applies only the pending migrations", async () => {
     await applyMigrations(connection, [firstMigration, ["ALTER TABLE notes ADD rank DEFAULT 1"]]);
 
-    expect(await connection.execute("SELECT * FROM notes", [])).toEqual([["kept", 1]]);
+    expect(await connection.execute("SELECT * FROM notes", [])).toEqual([["arms", 1]]);
   });
 
   it("rolls back a migration that fails", async () => {
@@ -29,7 +29,7 @@ describe("applyMigrations", () => {
       "syntax error",
     );
 
-    expect(await connection.execute("SELECT * FROM notes", [])).toEqual([["kept"]]);
+    expect(await connection.execute("SELECT * FROM notes", [])).toEqual([["arms"]]);
   });
 
   it("rejects a database from a newer version", async () => {

@@ -59,10 +59,10 @@ describe("a drag", () => {
   it("keeps both ends of a pen stroke that exceeds the point limit", () => {
     const points = Array.from({ length: 2501 }, (_, index) => ({ x: index / 2500, y: 0 }));
 
-    const keptPoints = applyEvents(createDrag(points)).drawing[0]?.points ?? [];
+    const retainedPoints = applyEvents(createDrag(points)).drawing[0]?.points ?? [];
 
-    expect(keptPoints.length).toBeLessThanOrEqual(1000);
-    expect([keptPoints[0], keptPoints.at(-1)]).toEqual([points[0], points.at(-1)]);
+    expect(retainedPoints.length).toBeLessThanOrEqual(1000);
+    expect([retainedPoints[0], retainedPoints.at(-1)]).toEqual([points[0], points.at(-1)]);
   });
 
   it("is clamped to the frame", () => {

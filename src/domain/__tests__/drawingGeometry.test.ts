@@ -49,7 +49,7 @@ describe("buildDrawingGeometry", () => {
 
     const { labels } = buildDrawingGeometry([angleOpeningLeft], FRAME);
 
-    expect(labels[0]?.plate.x).toBeGreaterThan(800);
+    expect(labels[0]?.background.x).toBeGreaterThan(800);
   });
 
   it.each([
@@ -107,10 +107,10 @@ describe("buildDrawingGeometry", () => {
   it("keeps every label inside the frame", () => {
     fc.assert(
       fc.property(drawingArbitrary, frameArbitrary, (drawing, frame) => {
-        for (const { plate } of buildDrawingGeometry(drawing, frame).labels) {
-          expect(Math.min(plate.x, plate.y)).toBeGreaterThanOrEqual(0);
-          expect(Math.round(plate.x + plate.width)).toBeLessThanOrEqual(frame.width);
-          expect(Math.round(plate.y + plate.height)).toBeLessThanOrEqual(frame.height);
+        for (const { background } of buildDrawingGeometry(drawing, frame).labels) {
+          expect(Math.min(background.x, background.y)).toBeGreaterThanOrEqual(0);
+          expect(Math.round(background.x + background.width)).toBeLessThanOrEqual(frame.width);
+          expect(Math.round(background.y + background.height)).toBeLessThanOrEqual(frame.height);
         }
       }),
     );

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { createMarker } from "@test/fixtures/models";
 
 import {
-  createDraft,
+  createMarkerDraft,
   findTimeError,
   getDraftEdit,
   getDraftStudentIds,
@@ -13,7 +13,7 @@ import {
 
 const students = ["Leo", "Maya"].map((name) => ({ id: name, name }));
 const marker = createMarker({ timeMs: 12_345, note: "Maya, arms", studentIds: ["Maya"] });
-const draft = createDraft(marker);
+const draft = createMarkerDraft(marker);
 
 describe("getDraftEdit", () => {
   it("is empty for an untouched draft of any marker", () => {
@@ -25,7 +25,7 @@ describe("getDraftEdit", () => {
         (timeMs, note, studentIds) => {
           const anyMarker = createMarker({ timeMs, note, studentIds });
 
-          expect(getDraftEdit(createDraft(anyMarker), anyMarker, students)).toEqual({});
+          expect(getDraftEdit(createMarkerDraft(anyMarker), anyMarker, students)).toEqual({});
         },
       ),
     );

@@ -108,7 +108,7 @@ describe("stepping through any markers with any lead-in", () => {
   const scenario = fc.record({
     markerList: fc.array(timeMs, { maxLength: 40 }).map(createMarkers),
     leadInMs: fc.integer({ min: 0, max: 10 }).map((leadInSec) => leadInSec * 1000),
-    landingOffsetMs: fc.integer({ min: -50, max: 500 }),
+    seekOffsetMs: fc.integer({ min: -50, max: 500 }),
   });
 
   it.each([
@@ -121,7 +121,7 @@ describe("stepping through any markers with any lead-in", () => {
     },
   ])("$name visits every marker once", ({ findMarker, startMs, isReversed }) => {
     fc.assert(
-      fc.property(scenario, ({ markerList, leadInMs, landingOffsetMs }) => {
+      fc.property(scenario, ({ markerList, leadInMs, seekOffsetMs }) => {
         const visitedMarkers: NumberedMarker[] = [];
         let marker = findMarker(markerList, createPlayhead(startMs));
         while (marker && visitedMarkers.length <= markerList.length) {
@@ -129,7 +129,7 @@ describe("stepping through any markers with any lead-in", () => {
           const playhead = jumpToMarker(marker, leadInMs);
           marker = findMarker(markerList, {
             ...playhead,
-            positionMs: playhead.positionMs + landingOffsetMs,
+            positionMs: playhead.positionMs + seekOffsetMs,
           });
         }
 

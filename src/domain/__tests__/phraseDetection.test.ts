@@ -24,7 +24,7 @@ describe("detectPhrases", () => {
     ["joined", ["clip note", "clipnote arms"]],
     ["separated", ["clipnote", "clip note arms"]],
     ["respelled", ["drop a pen", "drop a pin arms"]],
-    ["garbled", ["clip note", "flip coat arms"]],
+    ["misrecognized", ["clip note", "flip coat arms"]],
     ["withdrawn and restored", ["drop a pin", "dropping", "drop a pin arms"]],
     ["split over two results", ["drop a.", "pin arms"]],
   ])("reports a phrase that is %s once, and not as note words", (_, texts) => {
@@ -37,7 +37,7 @@ describe("detectPhrases", () => {
     );
   });
 
-  it("reports the next phrase after a garbled one", () => {
+  it("reports the next phrase after a misrecognized one", () => {
     expect(detectInResults(["clip note", "clip not", "clip not clip note"]).phraseCount).toBe(2);
   });
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import {
-  getFrameStepTime,
+  getFrameStepTimeMs,
   INITIAL_PLAYBACK_STATE,
   type PlaybackState,
   transitionPlayback,
@@ -51,7 +51,7 @@ describe("transitionPlayback", () => {
   });
 });
 
-describe("getFrameStepTime", () => {
+describe("getFrameStepTimeMs", () => {
   it.each([
     { positionMs: 10_000, frameCount: 1, frameRate: 30, timeMs: 10_034 },
     { positionMs: 10_000, frameCount: -1, frameRate: 30, timeMs: 9967 },
@@ -62,7 +62,7 @@ describe("getFrameStepTime", () => {
   ])(
     "steps $frameCount from $positionMs ms to $timeMs ms at $frameRate fps",
     ({ positionMs, frameCount, frameRate, timeMs }) => {
-      expect(getFrameStepTime(positionMs, frameCount, { frameRate, durationMs: 60_000 })).toBe(
+      expect(getFrameStepTimeMs(positionMs, frameCount, { frameRate, durationMs: 60_000 })).toBe(
         timeMs,
       );
     },
@@ -78,7 +78,7 @@ describe("getFrameStepTime", () => {
         (frameRate, positionMs, frameCount) => {
           const getFrameIndex = (timeMs: number): number => Math.floor((timeMs * frameRate) / 1000);
 
-          const timeMs = getFrameStepTime(positionMs, frameCount, {
+          const timeMs = getFrameStepTimeMs(positionMs, frameCount, {
             frameRate,
             durationMs: 5_400_000,
           });

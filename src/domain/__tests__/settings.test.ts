@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from "../settings";
 
 describe("DEFAULT_SETTINGS", () => {
-  it("has the values that a fresh install must start with", () => {
+  it("has the values that a new installation must start with", () => {
     expect(DEFAULT_SETTINGS).toMatchObject({
       resolution: "1080p",
       wakeEnabled: true,

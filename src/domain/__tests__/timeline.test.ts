@@ -1,7 +1,7 @@
 import { createMarker } from "@test/fixtures/models";
 
 import { type NumberedMarker, numberMarkers } from "../marker";
-import { convertTimeToX, convertXToTime, findTappedMarker, getTickPositions } from "../timeline";
+import { convertTimeToX, convertXToTimeMs, findTappedMarker, getTickPositions } from "../timeline";
 
 const scale = { width: 360, durationMs: 360_000 };
 
@@ -19,13 +19,13 @@ describe("convertTimeToX", () => {
   });
 });
 
-describe("convertXToTime", () => {
+describe("convertXToTimeMs", () => {
   it.each([
     { x: -20, timeMs: 0 },
     { x: 90, timeMs: 90_000 },
     { x: 380, timeMs: 360_000 },
   ])("converts x $x to $timeMs ms", ({ x, timeMs }) => {
-    expect(convertXToTime(x, scale)).toBe(timeMs);
+    expect(convertXToTimeMs(x, scale)).toBe(timeMs);
   });
 });
 

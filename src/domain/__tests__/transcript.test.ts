@@ -74,10 +74,10 @@ describe("applySpeechResult", () => {
     expect(text.slice(skippedLength).split(" ")).toHaveLength(MAX_TRACKED_WORD_COUNT);
   });
 
-  it.each(["OK", "All right then,"])("adds no word when its skipped text becomes %j", (opening) => {
+  it.each(["OK", "All right then,"])("adds no word when its skipped text becomes %j", (prefix) => {
     const text = createText(300);
 
-    const transcript = applyPartialResults([`alright ${text}`, `${opening} ${text}`]);
+    const transcript = applyPartialResults([`alright ${text}`, `${prefix} ${text}`]);
 
     expect(getPositions(transcript).at(-1)).toBe(300);
   });

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { findWakePhrases } from "../wakePhrase";
 
-const classTalk = fc.array(
+const classWordsArbitrary = fc.array(
   fc.constantFrom("drop", "and", "spin", "your", "chin", "in", "a", "the", "clip", "plié", "5"),
 );
 
@@ -44,10 +44,10 @@ describe("findWakePhrases", () => {
     ]);
   });
 
-  it("finds only the phrase that is inserted into any class talk", () => {
+  it("finds only the phrase that is inserted into any class speech", () => {
     const phrases = fc.constantFrom("clip note", "drop a pin");
     fc.assert(
-      fc.property(classTalk, phrases, classTalk, (before, phrase, after) => {
+      fc.property(classWordsArbitrary, phrases, classWordsArbitrary, (before, phrase, after) => {
         const matches = findWakePhrases([...before, phrase, ...after].join(" "));
 
         expect(matches).toMatchObject([{ wordIndex: before.length }]);

@@ -29,7 +29,7 @@ function getReportHeader({ video, markers, selectedStudent }: ExportSource): Rep
     appName: i18n.t("common.appName"),
     heading: i18n.t("sharing.kinds.report.title"),
     title: video.title,
-    facts: [
+    details: [
       ...studentFacts,
       { label: i18n.t("sharing.report.date"), value: formatFullDateTime(video.createdAt) },
       { label: i18n.t("sharing.report.length"), value: formatDuration(video.durationMs) },

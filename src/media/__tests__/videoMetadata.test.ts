@@ -30,19 +30,19 @@ function findBoxOffset(bytes: Uint8Array, type: string): number {
 /** Returns a 90-minute video whose `mdat` box has a 64-bit size and an unallocated payload. */
 function createSparseFile(mediaSizeBytes: number): ReadableFile {
   const video = createVideoFile({ durationMs: 5_400_000 });
-  const head = Buffer.from(video.subarray(0, FILE_TYPE_BOX_SIZE_BYTES + 16));
-  head.writeUInt32BE(1, FILE_TYPE_BOX_SIZE_BYTES);
-  head.writeBigUInt64BE(BigInt(mediaSizeBytes), FILE_TYPE_BOX_SIZE_BYTES + 8);
-  const headFile = createReadableFile(head);
-  const tailFile = createReadableFile(video.subarray(findBoxOffset(video, "moov")));
-  const tailOffset = FILE_TYPE_BOX_SIZE_BYTES + mediaSizeBytes;
+  const header = Buffer.from(video.subarray(0, FILE_TYPE_BOX_SIZE_BYTES + 16));
+  header.writeUInt32BE(1, FILE_TYPE_BOX_SIZE_BYTES);
+  header.writeBigUInt64BE(BigInt(mediaSizeBytes), FILE_TYPE_BOX_SIZE_BYTES + 8);
+  const headerFile = createReadableFile(header);
+  const indexFile = createReadableFile(video.subarray(findBoxOffset(video, "moov")));
+  const indexOffset = FILE_TYPE_BOX_SIZE_BYTES + mediaSizeBytes;
   return {
-    ...headFile,
-    sizeBytes: tailOffset + tailFile.sizeBytes,
+    ...headerFile,
+    sizeBytes: indexOffset + indexFile.sizeBytes,
     read: (offset, length) =>
-      offset < tailOffset
-        ? headFile.read(offset, length)
-        : tailFile.read(offset - tailOffset, length),
+      offset < indexOffset
+        ? headerFile.read(offset, length)
+        : indexFile.read(offset - indexOffset, length),
   };
 }
 

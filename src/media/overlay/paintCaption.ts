@@ -5,7 +5,7 @@ import type { Graphics } from "@/services/graphics";
 import { stageColors } from "@/theme/palette";
 
 import { layOutText, type TextLayout } from "./layOutText";
-import { paintPlate } from "./paintPlate";
+import { paintTextBackground } from "./paintTextBackground";
 
 /** `fontSizeRatio` is a fraction of the frame's shorter side. */
 const LANDSCAPE_STYLE = { fontSizeRatio: 0.054, maxLineCount: 2 };
@@ -37,7 +37,7 @@ export function isCaptionTruncated(graphics: Graphics, text: string, frame: Size
   return lineCount > layout.maxLineCount;
 }
 
-/** Paints `text` on a dark plate at the top of the frame, clear of the dancers' feet. */
+/** Paints `text` on a dark background at the top of the frame, clear of the dancers' feet. */
 export function paintCaption(
   graphics: Graphics,
   canvas: SkCanvas,
@@ -48,12 +48,13 @@ export function paintCaption(
   const paragraph = layOutText(graphics, text, layout);
   const margin = layout.fontSize * MARGIN_FACTOR;
   const verticalPadding = layout.fontSize * VERTICAL_PADDING_FACTOR;
-  const plateWidth = paragraph.getLongestLine() + 2 * layout.fontSize * HORIZONTAL_PADDING_FACTOR;
+  const backgroundWidth =
+    paragraph.getLongestLine() + 2 * layout.fontSize * HORIZONTAL_PADDING_FACTOR;
 
-  paintPlate(graphics, canvas, {
-    x: (frame.width - plateWidth) / 2,
+  paintTextBackground(graphics, canvas, {
+    x: (frame.width - backgroundWidth) / 2,
     y: margin,
-    width: plateWidth,
+    width: backgroundWidth,
     height: paragraph.getHeight() + 2 * verticalPadding,
     radius: layout.fontSize * RADIUS_FACTOR,
     color: stageColors.stagePanel,

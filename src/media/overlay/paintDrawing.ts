@@ -7,7 +7,7 @@ import type { Graphics } from "@/services/graphics";
 import { drawingColors, stageColors } from "@/theme/palette";
 
 import { layOutText } from "./layOutText";
-import { paintPlate } from "./paintPlate";
+import { paintTextBackground } from "./paintTextBackground";
 
 // Importing the enums' values would load the native Skia module.
 const PAINT_STYLE_STROKE: PaintStyle.Stroke = 1;
@@ -36,17 +36,17 @@ function paintStroke(
 }
 
 function paintAngleLabel(graphics: Graphics, canvas: SkCanvas, label: AngleLabel): void {
-  const { text, color, fontSize, centerX, baselineY, plate } = label;
-  paintPlate(graphics, canvas, { ...plate, color: stageColors.stagePanel });
+  const { text, color, fontSize, centerX, baselineY, background } = label;
+  paintTextBackground(graphics, canvas, { ...background, color: stageColors.stagePanel });
 
   const paragraph = layOutText(graphics, text, {
     fontSize,
     color: drawingColors[color],
-    width: plate.width,
+    width: background.width,
     maxLineCount: 1,
   });
   const baselineOffset = paragraph.getLineMetrics()[0]?.baseline ?? 0;
-  paragraph.paint(canvas, centerX - plate.width / 2, baselineY - baselineOffset);
+  paragraph.paint(canvas, centerX - background.width / 2, baselineY - baselineOffset);
   paragraph.dispose();
 }
 

@@ -10,7 +10,7 @@ export type ReportHeader = {
   /** The kind of document, such as "Class report". */
   heading: string;
   title: string;
-  facts: { label: string; value: string }[];
+  details: { label: string; value: string }[];
 };
 
 export type ReportEntry = {
@@ -34,19 +34,19 @@ const LOGO_SVG = `<svg viewBox="0 0 1024 1024">
       M446 336c0-19 20-30 36-21l124 74c16 9 16 32 0 41l-124 74c-16 9-36-2-36-21z"/>
 </svg>`;
 
-function buildHeaderHtml({ appName, heading, title, facts }: ReportHeader): string {
-  const factElements = facts.map(
+function buildHeaderHtml({ appName, heading, title, details }: ReportHeader): string {
+  const detailElements = details.map(
     ({ label, value }) =>
       `<div><dt class="overline">${escapeMarkup(label)}</dt><dd>${escapeMarkup(value)}</dd></div>`,
   );
   return `<header>
-    <div class="masthead">
+    <div class="branding">
       ${LOGO_SVG}
       <span class="app-name">${escapeMarkup(appName)}</span>
       <span class="overline">${escapeMarkup(heading)}</span>
     </div>
     <h1 dir="auto">${escapeMarkup(title)}</h1>
-    <dl>${factElements.join("")}</dl>
+    <dl>${detailElements.join("")}</dl>
   </header>`;
 }
 

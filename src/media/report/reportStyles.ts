@@ -29,8 +29,8 @@ export function buildReportStyles(fonts: ReportFonts): string {
     h1, h2 { color: ${lightColors.heading}; font-weight: 600; }
 
     header { padding-bottom: 14pt; border-bottom: 2pt solid ${lightColors.primary}; }
-    .masthead { display: flex; align-items: center; gap: 7pt; color: ${lightColors.primary}; }
-    .masthead svg { width: 22pt; height: 22pt; }
+    .branding { display: flex; align-items: center; gap: 7pt; color: ${lightColors.primary}; }
+    .branding svg { width: 22pt; height: 22pt; }
     .app-name { flex: 1; font-size: 12pt; font-weight: 600; }
     .overline {
       font-size: 8pt; font-weight: 600; letter-spacing: 0.1em; text-transform: uppercase;

@@ -18,7 +18,7 @@ describe.each([
     system.androidApiLevel = 29;
   });
 
-  it("is undetermined on a fresh install", async () => {
+  it("is undetermined on a new installation", async () => {
     expect(await permissions.getStatus(name)).toBe("undetermined");
   });
 

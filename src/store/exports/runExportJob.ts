@@ -14,15 +14,15 @@ export const EXPORT_ERROR_CODES = [
   "interrupted",
 ] as const;
 
-/** The job's row is updated this many times between the start and the end of its work. */
+/** The job's row is updated this many times while the job runs. */
 const STORED_PROGRESS_STEP_COUNT = 20;
 
-/** Runs `work` after every earlier job has ended, and records its state in the jobs table. */
+/** Calls `runTask` after every earlier job has ended, and records its state in the jobs table. */
 export async function runExportJob<Result extends { outputPath: string }>(
   { database, services, enqueueExport }: ThunkContext,
   { videoId, kind }: ExportRequest,
   { signal, onProgress }: TaskOptions,
-  work: (options: TaskOptions) => Promise<Result>,
+  runTask: (options: TaskOptions) => Promise<Result>,
 ): Promise<Result> {
   const id = services.device.createId();
   let storedProgress = 0;
@@ -58,7 +58,7 @@ export async function runExportJob<Result extends { outputPath: string }>(
     try {
       throwIfAborted(signal);
       await updateJob({ state: "running" });
-      const result = await work({ signal, onProgress: reportProgress });
+      const result = await runTask({ signal, onProgress: reportProgress });
       await updateJob({ state: "done", progress: 1, outputPath: result.outputPath });
       return result;
     } catch (error) {

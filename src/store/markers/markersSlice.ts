@@ -4,7 +4,7 @@ import type { MarkerChanges } from "@/database/markerRepository";
 import { type Marker, type NumberedMarker, numberMarkers } from "@/domain/marker";
 
 import { studentRemoved } from "../students/studentsSlice";
-import { videoRemoved } from "../videos/videosSlice";
+import { videoDeleted } from "../videos/videosSlice";
 
 export type MarkerKey = { videoId: string; markerId: string };
 
@@ -35,7 +35,7 @@ export const markersSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(videoRemoved, (state, { payload: videoId }) => {
+    builder.addCase(videoDeleted, (state, { payload: videoId }) => {
       state[videoId] = NO_MARKERS;
     });
     builder.addCase(studentRemoved, (state, { payload: studentId }) => {

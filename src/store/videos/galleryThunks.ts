@@ -114,7 +114,7 @@ export function requestGallerySave(id: string): AppThunk<Promise<void>> {
 /** Completes the gallery saves and deletions that the previous launch did not finish. */
 export function resumeGallerySaves(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
-    for (const video of await database.videos.listPendingGalleryMoves()) {
+    for (const video of await database.videos.listPendingGallerySaves()) {
       if (video.gallerySaveFailure !== null) continue;
       await dispatch(checkVideoAvailability(video.id));
       await dispatch(

@@ -13,7 +13,7 @@ import {
   videoPageFailed,
   videoPageLoaded,
   videoPageRequested,
-  videoRemoved,
+  videoDeleted,
   videoStored,
 } from "./videosSlice";
 import { getVideoDirectoryPath } from "./videoUris";
@@ -75,6 +75,6 @@ export function deleteVideo(id: string): AppThunk<Promise<void>> {
     // The files are deleted first because SQLite needs free space to delete a row.
     await fileStorage.deleteEntry(fileStorage.getDocumentUri(getVideoDirectoryPath(id)));
     await database.videos.delete(id);
-    dispatch(videoRemoved(id));
+    dispatch(videoDeleted(id));
   };
 }

@@ -53,7 +53,7 @@ export const videosSlice = createSlice({
       adapter.setOne(state, action.payload),
     videoChanged: (state, action: PayloadAction<Update<VideoSummary, string>>) =>
       adapter.updateOne(state, action.payload),
-    videoRemoved: (state, action: PayloadAction<string>) =>
+    videoDeleted: (state, action: PayloadAction<string>) =>
       adapter.removeOne(state, action.payload),
   },
   selectors: {
@@ -69,7 +69,7 @@ export const {
   videoPageFailed,
   videoStored,
   videoChanged,
-  videoRemoved,
+  videoDeleted,
 } = videosSlice.actions;
 export const { selectVideo, selectPaging, selectLibraryStatus } = videosSlice.selectors;
 

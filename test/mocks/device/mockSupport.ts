@@ -11,7 +11,7 @@ export function createMockState<State extends object>(createState: () => State):
   return state;
 }
 
-/** Restores the state of a fresh install. */
+/** Restores the state of a new installation. */
 export function resetMockDevice(): void {
   for (const resetState of resetFunctions) resetState();
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { Marker, MarkerEdit } from "@/domain/marker";
 import {
-  createDraft,
+  createMarkerDraft,
   findTimeError,
   getDraftEdit,
   getDraftStudentIds,
@@ -29,7 +29,7 @@ export type MarkerDraftState = {
 
 export function useMarkerDraft(marker: Marker, durationMs: number): MarkerDraftState {
   const students = useAppSelector(selectStudents);
-  const [draft, setDraft] = useState(() => createDraft(marker));
+  const [draft, setDraft] = useState(() => createMarkerDraft(marker));
   const edit = getDraftEdit(draft, marker, students);
   const timeError = findTimeError(draft, marker, durationMs);
 

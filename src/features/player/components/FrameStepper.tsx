@@ -7,8 +7,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { IconSource } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { getFrameStepTime } from "@/domain/playback";
-import { MAX_CONTROL_FONT_SCALE, spacing } from "@/theme";
+import { getFrameStepTimeMs } from "@/domain/playback";
+import { iconSizes, spacing } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 import { TIME_ROW_HEIGHT } from "../timelineMetrics";
@@ -23,7 +23,7 @@ function FrameStepButton({ icon, label, frameCount }: FrameStepButtonProps): Rea
   const [isHeld, setIsHeld] = useState(false);
 
   function stepFrame(): void {
-    playback.seekTo(getFrameStepTime(playback.getState().positionMs, frameCount, video));
+    playback.seekTo(getFrameStepTimeMs(playback.getState().positionMs, frameCount, video));
   }
 
   function startRepeating(): void {
@@ -34,8 +34,8 @@ function FrameStepButton({ icon, label, frameCount }: FrameStepButtonProps): Rea
   const repeatStep = useEffectEvent(stepFrame);
   useEffect(() => {
     if (!isHeld) return undefined;
-    const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, [isHeld]);
 
   return (
@@ -44,7 +44,7 @@ function FrameStepButton({ icon, label, frameCount }: FrameStepButtonProps): Rea
       label={label}
       variant="neutral"
       size={TIME_ROW_HEIGHT}
-      iconSize={16}
+      iconSize={iconSizes.sm}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={stepFrame}
       onLongPress={startRepeating}
@@ -62,12 +62,7 @@ export function FrameStepper({ style }: { style: StyleProp<ViewStyle> }): ReactE
   return (
     <View style={[styles.stepper, style]}>
       <FrameStepButton icon={ArrowLeft01Icon} label={t("player.frame.previous")} frameCount={-1} />
-      <Text
-        aria-hidden
-        variant="micro"
-        color="onStageMuted"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <Text aria-hidden variant="micro" color="onStageMuted">
         {t("player.frame.label")}
       </Text>
       <FrameStepButton icon={ArrowRight01Icon} label={t("player.frame.next")} frameCount={1} />

@@ -8,7 +8,7 @@ import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useHaptics } from "@/components/ui/HapticsProvider";
-import { convertXToTime, findTappedMarker, type TimelineScale } from "@/domain/timeline";
+import { convertXToTimeMs, findTappedMarker, type TimelineScale } from "@/domain/timeline";
 
 import { TRACK_INSET } from "../timelineMetrics";
 import { useReview } from "./useReview";
@@ -32,12 +32,12 @@ export function useTimelineGesture(scale: TimelineScale): TimelineGesture {
     testID: "timeline-pan",
     minDistance: MIN_SCRUB_DISTANCE,
     onUpdate: ({ x }) => {
-      const timeMs = convertXToTime(x - TRACK_INSET, scale);
+      const timeMs = convertXToTimeMs(x - TRACK_INSET, scale);
       scrubTimeMs.set(timeMs);
       scheduleOnRN(scrubTo, timeMs);
     },
     onDeactivate: ({ x }) => {
-      scheduleOnRN(finishScrubbing, convertXToTime(x - TRACK_INSET, scale));
+      scheduleOnRN(finishScrubbing, convertXToTimeMs(x - TRACK_INSET, scale));
       scrubTimeMs.set(null);
     },
   });
@@ -48,7 +48,7 @@ export function useTimelineGesture(scale: TimelineScale): TimelineGesture {
       playHaptic("selection");
       playMarker(marker);
     } else {
-      playback.seekTo(convertXToTime(trackX, scale));
+      playback.seekTo(convertXToTimeMs(trackX, scale));
     }
   }
 

@@ -1,6 +1,10 @@
 import type { VideoPlayer } from "expo-video";
 
-import { EARLY_TOLERANCE_MS, isPositionInRange, type MarkerRange } from "@/domain/markerNavigation";
+import {
+  EARLY_TOLERANCE_MS,
+  isPositionInRange,
+  type ActiveMarkerRange,
+} from "@/domain/markerNavigation";
 import {
   INITIAL_PLAYBACK_STATE,
   type PlaybackEvent,
@@ -44,9 +48,9 @@ export type PlaybackController = {
   togglePlaying: () => void;
   /** Releases the active marker, and ends a loop that does not contain `timeMs`. */
   seekTo: (timeMs: number) => void;
-  jumpTo: (jump: MarkerRange) => void;
+  jumpTo: (jump: ActiveMarkerRange) => void;
   /** Moves to the start of `loop` if the position is outside it. */
-  setLoop: (loop: MarkerRange | null) => void;
+  setLoop: (loop: ActiveMarkerRange | null) => void;
   setSpeed: (speed: PlaybackSpeed) => void;
   setVolume: (volume: number) => void;
   scrubTo: (timeMs: number) => void;
@@ -106,7 +110,7 @@ export function createPlaybackController(
     seekToStatePosition();
   }
 
-  function jumpTo(jump: MarkerRange): void {
+  function jumpTo(jump: ActiveMarkerRange): void {
     dispatch({ type: "jump", jump });
     seekToStatePosition();
   }
@@ -135,7 +139,7 @@ export function createPlaybackController(
     play();
   }
 
-  function setLoop(loop: MarkerRange | null): void {
+  function setLoop(loop: ActiveMarkerRange | null): void {
     dispatch({ type: "loopChange", loop });
     if (loop && !isPositionInRange(state.positionMs, loop)) seekTo(loop.startMs);
   }

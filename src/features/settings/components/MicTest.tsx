@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from "react";
 
 import type { DetectionSettings } from "@/domain/voiceLevel";
 import { useAppDispatch } from "@/store/hooks";
-import { startMicTest } from "@/store/microphone/micTest";
+import { startMicTest } from "@/store/voice/micTest";
 
 import type { VoiceTests } from "../hooks/useVoiceTests";
 import { LevelMeter } from "./LevelMeter";

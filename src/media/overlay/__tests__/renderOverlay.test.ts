@@ -25,7 +25,7 @@ describe.each([
     return Array.from({ length: lineCount }, () => word).join(" ");
   }
 
-  async function getPlateBottom(lineCount: number) {
+  async function getBackgroundBottom(lineCount: number) {
     return (await renderAndDecode(createText(lineCount), frame)).findPaintedBounds().bottom;
   }
 
@@ -36,34 +36,34 @@ describe.each([
   it.each(["arms", LONG_NOTE, "m".repeat(2000)])(
     "is centered in the top quarter, inside the margins (%#)",
     async (text) => {
-      const plate = (await renderAndDecode(text, frame)).findPaintedBounds();
+      const background = (await renderAndDecode(text, frame)).findPaintedBounds();
 
-      expect(plate.left).toBeGreaterThan(20);
-      expect(Math.abs(frame.width - plate.right - plate.left)).toBeLessThanOrEqual(1);
-      expect(plate.bottom).toBeLessThan(frame.height / 4);
+      expect(background.left).toBeGreaterThan(20);
+      expect(Math.abs(frame.width - background.right - background.left)).toBeLessThanOrEqual(1);
+      expect(background.bottom).toBeLessThan(frame.height / 4);
     },
   );
 
   it.each(["arms", LONG_NOTE, "m".repeat(2000)])(
-    "has white text inside its plate (%#)",
+    "has white text inside its background (%#)",
     async (text) => {
       const image = await renderAndDecode(text, frame);
-      const plate = image.findPaintedBounds();
+      const background = image.findPaintedBounds();
       const glyphs = image.findWhiteBounds();
 
       expect(glyphs.right).toBeGreaterThan(glyphs.left);
       expect(
         Math.min(
-          glyphs.left - plate.left,
-          plate.right - glyphs.right,
-          glyphs.top - plate.top,
-          plate.bottom - glyphs.bottom,
+          glyphs.left - background.left,
+          background.right - glyphs.right,
+          glyphs.top - background.top,
+          background.bottom - glyphs.bottom,
         ),
       ).toBeGreaterThan(10);
     },
   );
 
-  it("has a dark, nearly opaque plate", async () => {
+  it("has a dark, nearly opaque background", async () => {
     const image = await renderAndDecode("arms", frame);
     const { red, green, blue, alpha } = image.getRgba(
       frame.width / 2,
@@ -75,13 +75,15 @@ describe.each([
   });
 
   it(`grows to ${maxLineCount} lines`, async () => {
-    expect(await getPlateBottom(maxLineCount)).toBeGreaterThan(
-      await getPlateBottom(maxLineCount - 1),
+    expect(await getBackgroundBottom(maxLineCount)).toBeGreaterThan(
+      await getBackgroundBottom(maxLineCount - 1),
     );
   });
 
   it(`does not grow past ${maxLineCount} lines`, async () => {
-    expect(await getPlateBottom(maxLineCount + 1)).toBe(await getPlateBottom(maxLineCount));
+    expect(await getBackgroundBottom(maxLineCount + 1)).toBe(
+      await getBackgroundBottom(maxLineCount),
+    );
   });
 
   it("ends a truncated text with an ellipsis", async () => {
@@ -134,7 +136,7 @@ describe("a drawing", () => {
     ]);
   });
 
-  it("has an angle's degrees on the plate that the geometry specifies", async () => {
+  it("has an angle's degrees on the background that the geometry specifies", async () => {
     const angle: Drawing = [
       {
         tool: "angle",
@@ -149,9 +151,9 @@ describe("a drawing", () => {
     const { labels } = buildDrawingGeometry(angle, { ...LANDSCAPE, isMirrored: false });
     const image = await renderAndDecode("arms", LANDSCAPE, angle);
 
-    const centerRowColors = labels.flatMap(({ plate }) =>
-      Array.from({ length: plate.width }, (_, offset) =>
-        image.getColor(plate.x + offset, plate.y + plate.height / 2),
+    const centerRowColors = labels.flatMap(({ background }) =>
+      Array.from({ length: background.width }, (_, offset) =>
+        image.getColor(background.x + offset, background.y + background.height / 2),
       ),
     );
     expect(centerRowColors).toContain(drawingColors.yellow);

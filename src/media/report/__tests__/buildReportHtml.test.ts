@@ -7,12 +7,12 @@ function buildHtml(
   entryFields: Partial<ReportEntry> = {},
   headerFields: Partial<ReportHeader> = {},
 ) {
-  const facts = [{ label: "Date", value: "Tue 5 Jan 2027" }];
+  const details = [{ label: "Date", value: "Tue 5 Jan 2027" }];
   const header = {
     appName: "Floornote",
     heading: "Class report",
     title: "Tuesday jazz",
-    facts,
+    details,
     ...headerFields,
   };
   const entry = {
@@ -56,7 +56,7 @@ describe("buildReportHtml", () => {
     ["a note", buildHtml({ note: MARKUP })],
     ["a student's tag", buildHtml({ studentNames: [MARKUP] })],
     ["the title", buildHtml({}, { title: MARKUP })],
-    ["a fact", buildHtml({}, { facts: [{ label: "Student", value: MARKUP }] })],
+    ["a detail", buildHtml({}, { details: [{ label: "Student", value: MARKUP }] })],
   ])("escapes markup in %s", (_name, html) => {
     expect(html).toContain("&lt;script&gt;&amp;&lt;/script&gt;");
     expect(html).not.toContain("<script>");

@@ -19,7 +19,7 @@ const EXPORT_TEXT: ExportText = {
     appName: "Floornote",
     heading: "Report",
     title: video.title,
-    facts: [],
+    details: [],
   }),
 };
 

@@ -6,11 +6,11 @@ import { startMicTest } from "../micTest";
 async function setUpMicTest() {
   const { store, services } = await createTestStore();
   jest.useFakeTimers();
-  const listeners = { onLevel: jest.fn(), onFailure: jest.fn() };
+  const handlers = { onLevel: jest.fn(), onFailure: jest.fn() };
   return {
-    ...listeners,
+    ...handlers,
     audio: services.audio,
-    startTest: () => store.dispatch(startMicTest(listeners)),
+    startTest: () => store.dispatch(startMicTest(handlers)),
   };
 }
 

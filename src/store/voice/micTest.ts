@@ -3,7 +3,7 @@ import type { Unsubscribe } from "@/services/common";
 
 import type { AppThunk } from "../types";
 
-type MicTestListeners = {
+type MicTestHandlers = {
   onLevel: (levelDbfs: number) => void;
   /** Metering could not start. */
   onFailure: () => void;
@@ -13,7 +13,7 @@ type MicTestListeners = {
  * Reports the microphone level until the returned function is called, which is valid while
  * metering is still starting. Requires the microphone permission.
  */
-export function startMicTest({ onLevel, onFailure }: MicTestListeners): AppThunk<Unsubscribe> {
+export function startMicTest({ onLevel, onFailure }: MicTestHandlers): AppThunk<Unsubscribe> {
   return (_dispatch, _getState, { services: { audio } }) => {
     const metering = audio.startMetering(onLevel).catch((error: unknown) => {
       logError("startMetering", error);

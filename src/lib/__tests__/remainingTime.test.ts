@@ -1,4 +1,4 @@
-import { estimateRemainingMs } from "../timeLeft";
+import { estimateRemainingMs } from "../remainingTime";
 
 describe("estimateRemainingMs", () => {
   const first = { progress: 0, timeMs: 5000 };
