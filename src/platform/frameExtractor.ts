@@ -2,6 +2,7 @@ import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from "expo
 import { createVideoPlayer, type VideoPlayer } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 
+import { waitForTimeout } from "@/lib/waitForTimeout";
 import type { FileStorage } from "@/services/fileStorage";
 import type { FrameExtractor } from "@/services/frameExtractor";
 import { ServiceError, throwIfAborted } from "@/services/ServiceError";
@@ -19,7 +20,7 @@ async function waitUntilLoaded(player: VideoPlayer, signal?: AbortSignal): Promi
       throw new ServiceError("sourceUnavailable", "player cannot load sourceUri");
     }
     throwIfAborted(signal);
-    await new Promise((resolve) => setTimeout(resolve, STATUS_POLL_INTERVAL_MS));
+    await waitForTimeout(STATUS_POLL_INTERVAL_MS);
   }
 }
 

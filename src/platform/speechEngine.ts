@@ -4,13 +4,12 @@ import {
 } from "expo-speech-recognition";
 import { Platform } from "react-native";
 
+import { createEmitter } from "@/lib/emitter";
 import type { Unsubscribe } from "@/services/common";
 import type { SpeechEngine, SpeechErrorCode, SpeechEvent } from "@/services/speechEngine";
 
 import { RECORDING_CATEGORY } from "./audioCategories";
 import { checkSpeechSupport, type SpeechSupport } from "./speechSupport";
-
-type SpeechListener = (event: SpeechEvent) => void;
 
 const LEVEL_INTERVAL_MS = 100;
 
@@ -38,7 +37,7 @@ function convertVolumeToDbfs(volume: number): number {
   return 5 * volume - 50;
 }
 
-function subscribeToRecognizer(listener: SpeechListener): Unsubscribe {
+function subscribeToRecognizer(listener: (event: SpeechEvent) => void): Unsubscribe {
   const recognizer = ExpoSpeechRecognitionModule;
   const subscriptions = [
     recognizer.addListener("start", () => listener({ type: "start" })),
@@ -62,12 +61,12 @@ function subscribeToRecognizer(listener: SpeechListener): Unsubscribe {
 
 /** `start` is refused unless the latest `getAvailability` call returned `available`. */
 export function createSpeechEngine(): SpeechEngine {
-  const listeners = new Set<SpeechListener>();
+  const refusalEvents = createEmitter<SpeechEvent>();
   let support: SpeechSupport = { availability: "unsupported" };
 
   function emitRefusal(code: SpeechErrorCode): void {
-    listeners.forEach((listener) => listener({ type: "error", code }));
-    listeners.forEach((listener) => listener({ type: "end" }));
+    refusalEvents.emit({ type: "error", code });
+    refusalEvents.emit({ type: "end" });
   }
 
   return {
@@ -103,10 +102,10 @@ export function createSpeechEngine(): SpeechEngine {
     },
     abort: () => ExpoSpeechRecognitionModule.abort(),
     subscribe(listener) {
-      listeners.add(listener);
+      const unsubscribeFromRefusals = refusalEvents.subscribe(listener);
       const unsubscribeFromRecognizer = subscribeToRecognizer(listener);
       return () => {
-        listeners.delete(listener);
+        unsubscribeFromRefusals();
         unsubscribeFromRecognizer();
       };
     },

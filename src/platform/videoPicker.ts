@@ -5,6 +5,7 @@ import {
 } from "expo-image-picker";
 import { Platform } from "react-native";
 
+import { waitForTimeout } from "@/lib/waitForTimeout";
 import { VideoFileError } from "@/media/VideoFileError";
 import type { FileStorage } from "@/services/fileStorage";
 import type { PickedVideo } from "@/services/gallery";
@@ -30,7 +31,7 @@ const UNREADABLE_VIDEO_CODES: readonly unknown[] = [
 /** The iOS picker settles before it is dismissed, and until then UIKit ignores another dismissal. */
 async function waitForDismissal(): Promise<void> {
   if (Platform.OS !== "ios") return;
-  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  await waitForTimeout(IOS_DISMISSAL_DURATION_MS);
 }
 
 export async function pickVideo(fileStorage: FileStorage): Promise<PickedVideo | null> {

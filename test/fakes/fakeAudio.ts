@@ -1,6 +1,5 @@
+import { createEmitter } from "@/lib/emitter";
 import type { AudioCaptureStatus } from "@/services/audio";
-
-import { createEmitter } from "./emitter";
 
 export function createFakeAudio() {
   const levels = createEmitter<number>();

@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { createEmitter } from "@/lib/emitter";
 import type { HapticEffect, LifecycleState, OrientationMode } from "@/services/device";
-
-import { createEmitter } from "./emitter";
 
 export function createFakeDevice() {
   const lifecycle = createEmitter<LifecycleState>();

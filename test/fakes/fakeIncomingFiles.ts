@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { createEmitter } from "@/lib/emitter";
 import type { IncomingFiles } from "@/services/incomingFiles";
 import { ServiceError } from "@/services/ServiceError";
 
-import { createEmitter } from "./emitter";
 import type { FakeFileStorage } from "./fakeFileStorage";
 
 export function createFakeIncomingFiles(fileStorage: FakeFileStorage) {

@@ -1,11 +1,10 @@
+import { createEmitter } from "@/lib/emitter";
 import type {
   SpeechAvailability,
   SpeechEngine,
   SpeechErrorCode,
   SpeechEvent,
 } from "@/services/speechEngine";
-
-import { createEmitter } from "./emitter";
 
 export const WORD_INTERVAL_MS = 400;
 

@@ -1,3 +1,4 @@
+import { createEmitter } from "@/lib/emitter";
 import type { BurnRequest } from "@/services/burner";
 import { VideoBurner } from "@modules/floornote-native";
 import { createFakeDevice } from "@test/fakes/fakeDevice";
@@ -11,7 +12,7 @@ jest.mock("@modules/floornote-native", () => ({
 const device = createFakeDevice();
 const burner = createBurner(device);
 const nativeBurner = jest.mocked(VideoBurner);
-const progressListeners = new Set<(event: { progress: number }) => void>();
+const progressEvents = createEmitter<{ progress: number }>();
 
 const request: BurnRequest = {
   sourceUri: "ph://asset/L0/001",
@@ -27,18 +28,13 @@ function createNativeError(code: string) {
   return Object.assign(new Error("native failure"), { code });
 }
 
-function emitProgress(progress: number) {
-  progressListeners.forEach((listener) => listener({ progress }));
-}
-
 beforeEach(() => {
   jest.resetAllMocks();
   nativeBurner.exportVideo.mockResolvedValue();
   nativeBurner.cancelExport.mockResolvedValue();
-  nativeBurner.addListener.mockImplementation((_eventName, listener) => {
-    progressListeners.add(listener);
-    return { remove: () => progressListeners.delete(listener) };
-  });
+  nativeBurner.addListener.mockImplementation((_eventName, listener) => ({
+    remove: progressEvents.subscribe(listener),
+  }));
 });
 
 describe("exportVideo", () => {
@@ -50,10 +46,12 @@ describe("exportVideo", () => {
 
   it("reports progress only while the export runs", async () => {
     const onProgress = jest.fn();
-    nativeBurner.exportVideo.mockImplementation(async () => emitProgress(0.25));
+    nativeBurner.exportVideo.mockImplementation(async () =>
+      progressEvents.emit({ progress: 0.25 }),
+    );
 
     await burner.exportVideo(request, { onProgress });
-    emitProgress(0.5);
+    progressEvents.emit({ progress: 0.5 });
 
     expect(onProgress.mock.calls).toEqual([[0.25]]);
   });

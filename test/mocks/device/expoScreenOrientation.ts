@@ -1,4 +1,4 @@
-import { createEmitter } from "@test/fakes/emitter";
+import { createEmitter } from "@/lib/emitter";
 
 import { createMockState, IS_IOS } from "./mockSupport";
 

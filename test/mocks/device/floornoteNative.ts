@@ -1,8 +1,8 @@
 import { crc32 } from "node:zlib";
 
+import { createEmitter } from "@/lib/emitter";
 import type { BurnRequest } from "@/services/burner";
 import type * as NativeModules from "@modules/floornote-native";
-import { createEmitter } from "@test/fakes/emitter";
 import { createVideoFile } from "@test/fixtures/videoFile";
 
 import { disk, getDiskFile, getParentPath, toPath, writeDiskFile } from "./disk";
