@@ -1,5 +1,5 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -30,12 +30,18 @@ export function StudentTags({
 }: StudentTagsProps): ReactElement {
   const { t } = useTranslation();
   const students = useAppSelector(selectStudents);
+  // The marker's students come first. Later changes keep the order, so no chip moves under a tap.
+  const [initialIds] = useState(taggedIds);
+  const orderedStudents = [
+    ...students.filter(({ id }) => initialIds.includes(id)),
+    ...students.filter(({ id }) => !initialIds.includes(id)),
+  ];
 
   return (
     <View style={styles.section}>
       <Text variant="label">{t("markerEditor.students")}</Text>
       <View style={styles.chips}>
-        {students.map(({ id, name }) => {
+        {orderedStudents.map(({ id, name }) => {
           const isTagged = taggedIds.includes(id);
           return (
             <Chip
