@@ -195,7 +195,7 @@ const useStyles = createThemedStyles((colors) => {
       borderRadius: radii.xl,
       backgroundColor: colors.stagePanel,
     },
-    timeline: { flex: 1, marginBottom: spacing.xs },
+    timeline: { flex: 1, marginRight: spacing.sm, marginBottom: spacing.xs },
     showButton: {
       position: "absolute",
       right: 0,

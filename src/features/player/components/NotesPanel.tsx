@@ -15,8 +15,8 @@ import type { PanelPlacement } from "../panelPlacement";
 import { NotesPanelHeader } from "./NotesPanelHeader";
 import { NotesPanelHint } from "./NotesPanelHint";
 
-// The half line shows that a longer note scrolls.
-const MAX_NOTE_HEIGHT = 3.5 * typography.note.lineHeight;
+// The partial line shows that a longer note scrolls.
+const MAX_NOTE_HEIGHT = 3.7 * typography.note.lineHeight;
 
 type NotesPanelProps = {
   placement: PanelPlacement;
@@ -100,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.stagePanel,
     boxShadow: shadows.lg,
   },
-  body: { marginTop: -spacing.xs, marginBottom: spacing.md },
+  body: { marginTop: -spacing.xs },
   noteScrollView: { maxHeight: MAX_NOTE_HEIGHT },
-  note: { paddingHorizontal: spacing.lg },
+  note: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));
