@@ -48,3 +48,15 @@ describe("two presses in quick succession", () => {
     expect(await database.markers.listByVideo(PLAYER_VIDEO_ID)).toHaveLength(2);
   });
 });
+
+describe("a sheet", () => {
+  it("blocks touches for its first 500 ms only", async () => {
+    await renderApp();
+
+    await pressButton("More options");
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+
+    await advanceTime(500);
+    expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+  });
+});

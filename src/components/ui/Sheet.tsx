@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { SheetHeader } from "./SheetHeader";
 import { SheetScrollView } from "./SheetScrollView";
 import { useHardwareBack } from "./useHardwareBack";
@@ -105,6 +106,7 @@ export function Sheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

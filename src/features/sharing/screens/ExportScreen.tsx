@@ -21,8 +21,7 @@ export function ExportScreen({
   const [isStopRequested, setIsStopRequested] = useState(false);
 
   function closeScreen(): void {
-    // A second tap before the screen unmounts would also close Player.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   function cancelExport(): void {
