@@ -83,9 +83,10 @@ export function createVideoRepository(orm: Orm): VideoRepository {
     },
 
     async update(id, changes) {
+      const foldedTitle = changes.title === undefined ? undefined : foldText(changes.title);
       await orm
         .update(videos)
-        .set({ ...changes, foldedTitle: changes.title && foldText(changes.title) })
+        .set({ ...changes, foldedTitle })
         .where(eq(videos.id, id));
     },
 

@@ -26,9 +26,9 @@ function findPhraseSpans(words: readonly HeardWord[], sensitivity: number): Phra
     .flatMap(({ wordIndex, wordCount }) => {
       const firstWord = words[wordIndex];
       const lastWord = words[wordIndex + wordCount - 1];
-      return firstWord && lastWord && lastWord.heardAtMs - firstWord.heardAtMs <= MAX_PHRASE_SPAN_MS
-        ? [{ firstPosition: firstWord.position, lastPosition: lastWord.position }]
-        : [];
+      if (!firstWord || !lastWord) return [];
+      if (lastWord.heardAtMs - firstWord.heardAtMs > MAX_PHRASE_SPAN_MS) return [];
+      return [{ firstPosition: firstWord.position, lastPosition: lastWord.position }];
     });
 }
 

@@ -1,6 +1,6 @@
 import type { TaskOptions } from "./common";
 
-export type FrameRequest = { timeMs: number; outputUri: string };
+type FrameRequest = { timeMs: number; outputUri: string };
 
 /** Writes upright JPEG files, creating their parent directories. */
 export type FrameExtractor = {

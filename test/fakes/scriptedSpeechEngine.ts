@@ -14,7 +14,7 @@ export const WORD_INTERVAL_MS = 400;
  */
 export const RESULT_PATTERNS = ["finalPerUtterance", "growing", "resetting"] as const;
 
-export type ResultPattern = (typeof RESULT_PATTERNS)[number];
+type ResultPattern = (typeof RESULT_PATTERNS)[number];
 
 type EngineOptions = {
   availability: SpeechAvailability;

@@ -218,8 +218,9 @@ export class MockVideoPlayer {
 
   private advancePosition(elapsedMs: number): void {
     this.positionMs = Math.min(this.positionMs + elapsedMs * this.rate, this.options.durationMs);
-    if (this.positionMs === this.options.durationMs) this.finishPlayback();
-    else if (this.timeUpdateEventInterval > 0) {
+    if (this.positionMs === this.options.durationMs) {
+      this.finishPlayback();
+    } else if (this.timeUpdateEventInterval > 0) {
       this.emitter.emit("timeUpdate", { currentTime: this.currentTime });
     }
   }

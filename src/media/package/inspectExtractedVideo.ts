@@ -19,7 +19,7 @@ async function describeWebmVideo(
 ): Promise<ExtractedVideo | null> {
   const file = await fileStorage.openForReading(uri);
   const isWebm = await hasSignature(file, WEBM_SIGNATURE).finally(file.close);
-  if (!isWebm || [durationMs, width, height].includes(0)) return null;
+  if (!isWebm || durationMs === 0 || width === 0 || height === 0) return null;
 
   const { sizeBytes } = file;
   return { extension: "webm", durationMs, width, height, frameRate: DEFAULT_FRAME_RATE, sizeBytes };

@@ -7,17 +7,21 @@ import { addMarker, saveTranscript } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
 import { recorderChanged } from "./recorderSlice";
 
-type Speech = { text: string; transcriptionState: TranscriptionState; range: TimeRange | null };
+type MarkerSpeech = {
+  text: string;
+  transcriptionState: TranscriptionState;
+  range: TimeRange | null;
+};
 
 export type MarkerWriter = {
   /** Returns a function that writes the speech for this marker, replacing its earlier calls. */
-  writeMarker: (timeMs: number, source: MarkerSource) => (speech: Speech) => void;
+  writeMarker: (timeMs: number, source: MarkerSource) => (speech: MarkerSpeech) => void;
   /** Resolves when every write so far has ended. */
   waitForWrites: () => Promise<void>;
 };
 
 /** Appends `speech` to the note that `marker` had when a new marker was merged into it. */
-function appendSpeech(marker: Marker, speech: Speech): AppThunk<Promise<void>> {
+function appendSpeech(marker: Marker, speech: MarkerSpeech): AppThunk<Promise<void>> {
   const { text, transcriptionState, range } = speech;
   const note = `${marker.note} ${text}`.trim();
   return saveTranscript({
@@ -56,12 +60,16 @@ export function createMarkerWriter(videoId: string): AppThunk<MarkerWriter> {
     return {
       writeMarker(timeMs, source) {
         let marker: Marker | undefined;
-        // A write of the note repeats an insert that failed.
-        const ensureMarker = async (): Promise<Marker> =>
-          (marker ??= await insertMarker(timeMs, source));
+
+        /** Retries an insert that failed. */
+        async function ensureMarker(): Promise<Marker> {
+          marker ??= await insertMarker(timeMs, source);
+          return marker;
+        }
+
         enqueueWrite(ensureMarker);
 
-        let latestSpeech: Speech | undefined;
+        let latestSpeech: MarkerSpeech | undefined;
         return (speech) => {
           latestSpeech = speech;
           enqueueWrite(async () => {

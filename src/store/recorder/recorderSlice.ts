@@ -10,13 +10,13 @@ import {
 import { getStorageLevel } from "@/domain/recordingStorage";
 
 /** The first three concern the permissions. The viewfinder is mounted while `starting` or `ready`. */
-export type CameraStatus = "checking" | "prompting" | "denied" | "starting" | "ready" | "failed";
+type CameraStatus = "checking" | "prompting" | "denied" | "starting" | "ready" | "failed";
 
 /** The note that is being captured. Its times are on the monotonic clock. */
-export type LiveNote = { text: string; startedAtMs: number; windowMs: number };
+type LiveNote = { text: string; startedAtMs: number; windowMs: number };
 
 /** The outcome of marking a moment. Each outcome is a new object, also when it equals the last. */
-export type MarkerFeedback =
+type MarkerFeedback =
   | { type: "added" | "merged"; markerNumber: number; timeMs: number }
   | { type: "noteFailed" | "writeFailed" };
 

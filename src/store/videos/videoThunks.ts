@@ -20,7 +20,7 @@ import { getVideoDirectoryPath } from "./videoUris";
 
 export const VIDEO_PAGE_SIZE = 20;
 
-/** Never rejects: a failure sets the library status to `failed`, and another call retries. */
+/** Never rejects: a failure sets the paging status to `failed`, and another call retries. */
 export function loadNextVideoPage(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     const { status, cursor, hasNextPage } = selectPaging(getState());

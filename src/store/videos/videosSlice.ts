@@ -9,10 +9,8 @@ import {
 import type { VideoCursor } from "@/database/videoRepository";
 import type { VideoSummary } from "@/domain/video";
 
-export type LibraryStatus = "idle" | "loading" | "loaded" | "failed";
-
 type Paging = {
-  status: LibraryStatus;
+  status: "idle" | "loading" | "loaded" | "failed";
   /** The last video of the last loaded page; null before the first page. */
   cursor: VideoCursor | null;
   hasNextPage: boolean;
@@ -22,7 +20,8 @@ type Paging = {
 function compareVideos(first: VideoCursor, second: VideoCursor): number {
   const firstKey = first.createdAt + first.id;
   const secondKey = second.createdAt + second.id;
-  return Number(firstKey < secondKey) - Number(firstKey > secondKey);
+  if (firstKey === secondKey) return 0;
+  return firstKey < secondKey ? 1 : -1;
 }
 
 const adapter = createEntityAdapter<VideoSummary>({ sortComparer: compareVideos });
@@ -59,7 +58,6 @@ export const videosSlice = createSlice({
   selectors: {
     selectVideo: (state, id: string): VideoSummary | undefined => state.entities[id],
     selectPaging: (state) => state.paging,
-    selectLibraryStatus: (state) => state.paging.status,
   },
 });
 
@@ -71,7 +69,7 @@ export const {
   videoChanged,
   videoDeleted,
 } = videosSlice.actions;
-export const { selectVideo, selectPaging, selectLibraryStatus } = videosSlice.selectors;
+export const { selectVideo, selectPaging } = videosSlice.selectors;
 
 /** The loaded pages. It omits an older video that was loaded by id, which would leave a gap. */
 export const selectLibraryVideos = createSelector(

@@ -118,9 +118,12 @@ export class CameraView extends Component<CameraViewProps> {
 
   stopRecording(): void {
     if (!this.recording) return;
-    if (Date.now() >= this.recording.firstFrameAtMs) this.recording.finish();
-    // Before the first frame, iOS ignores the call.
-    else if (!IS_IOS) this.failRecording("Recording was stopped before any data could be produced");
+    if (Date.now() >= this.recording.firstFrameAtMs) {
+      this.recording.finish();
+    } else if (!IS_IOS) {
+      // Before the first frame, iOS ignores the call.
+      this.failRecording("Recording was stopped before any data could be produced");
+    }
   }
 
   /** Rejects the recording but leaves its file, as Android does on low storage. */

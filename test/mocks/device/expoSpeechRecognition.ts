@@ -70,10 +70,10 @@ export const ExpoSpeechRecognitionModule = {
   },
   start: (options: ExpoSpeechRecognitionOptions) => {
     recognizer.sessions.push(options);
-    void Promise.resolve(options).then(beginSession);
+    void Promise.resolve().then(() => beginSession(options));
   },
   abort: () => {
-    void Promise.resolve("aborted" as const).then(emitRecognitionError);
+    void Promise.resolve().then(() => emitRecognitionError("aborted"));
   },
   addListener: (name: string, listener: (event: unknown) => void) => {
     recognizer.events.on(name, listener);
