@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 const FEW_SECONDS_MS = 10_000;
 
 // For "en-US" luxon uses its built-in names, so the output is the same on every JavaScript engine.
-const DATE_OPTIONS = { locale: "en-US" };
+export const DATE_OPTIONS = { locale: "en-US" };
 
 /** Formats `isoDateTime` in the local time zone: `Tue 5 Jan`. */
 export function formatDate(isoDateTime: string): string {

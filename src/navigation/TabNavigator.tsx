@@ -14,7 +14,7 @@ import { LibraryScreen } from "@/features/library/screens/LibraryScreen";
 import { useIncomingPackages } from "@/features/receive/hooks/useIncomingPackages";
 import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
 import { useServices } from "@/store/hooks";
-import { MAX_CONTROL_FONT_SCALE, sizes, useTheme } from "@/theme";
+import { iconSizes, sizes, useTheme } from "@/theme";
 
 import { saveLastTab } from "./lastTab";
 import type { TabName, TabParamList } from "./types";
@@ -25,14 +25,10 @@ function createTabOptions(label: string, icon: IconSource): BottomTabNavigationO
   return {
     tabBarAccessibilityLabel: label,
     tabBarIcon: ({ focused }) => (
-      <Icon icon={icon} size={24} color={focused ? "primary" : "textMuted"} />
+      <Icon icon={icon} size={iconSizes.xl} color={focused ? "primary" : "textMuted"} />
     ),
     tabBarLabel: ({ focused }) => (
-      <Text
-        variant="micro"
-        color={focused ? "primary" : "textMuted"}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <Text variant="micro" color={focused ? "primary" : "textMuted"}>
         {label}
       </Text>
     ),

@@ -6,7 +6,7 @@ export { opacities } from "./opacities";
 export type { ColorName, ColorScheme } from "./palette";
 export { radii } from "./radii";
 export { shadows } from "./shadows";
-export { sizes } from "./sizes";
+export { iconSizes, sizes } from "./sizes";
 export { spacing } from "./spacing";
 export { ThemeProvider, useTheme } from "./ThemeProvider";
 export { DIGIT_WIDTH_EM, MAX_CONTROL_FONT_SCALE, typography, type TextVariant } from "./typography";

@@ -4,14 +4,7 @@ import { getToggleProps } from "@/components/ui/getToggleProps";
 import { Icon, type IconSource } from "@/components/ui/Icon";
 import { ScalePressable, type ScalePressableProps } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
-import {
-  type ColorName,
-  createThemedStyles,
-  MAX_CONTROL_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from "@/theme";
+import { type ColorName, createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 const ICON_SIZE = 22;
 
@@ -34,11 +27,6 @@ export function CaptionedButton({
 }: CaptionedButtonProps): ReactElement {
   const styles = useStyles();
   const contentColor = isSelected ? "primary" : color;
-  const textProps = {
-    color: contentColor,
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-  };
 
   return (
     <ScalePressable
@@ -49,13 +37,13 @@ export function CaptionedButton({
       {...pressableProps}
     >
       {typeof icon === "string" ? (
-        <Text variant="button" style={styles.value} {...textProps}>
+        <Text variant="button" style={styles.value} color={contentColor} numberOfLines={1}>
           {icon}
         </Text>
       ) : (
         <Icon icon={icon} size={ICON_SIZE} color={contentColor} />
       )}
-      <Text variant="micro" {...textProps}>
+      <Text variant="micro" color={contentColor} numberOfLines={1}>
         {caption}
       </Text>
     </ScalePressable>

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { formatDuration } from "@/domain/timecode";
-import { createThemedStyles, durations, radii, spacing } from "@/theme";
+import { createThemedStyles, durations, iconSizes, radii, spacing } from "@/theme";
 
 import { Icon, type IconSource } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -18,6 +18,8 @@ type VideoThumbnailProps = {
   /** Drawn over the image. */
   children?: ReactNode;
 };
+
+export const THUMBNAIL_SIZE = { width: 116, height: 76 };
 
 /** A centered crop of a portrait frame would cut off the dancer's head. */
 const CROP_POSITION = { top: "35%", left: "50%" };
@@ -33,7 +35,7 @@ export function VideoThumbnail({
   return (
     <View style={[styles.frame, style]}>
       <View style={styles.placeholder}>
-        <Icon icon={placeholderIcon} size={24} color="primary" />
+        <Icon icon={placeholderIcon} size={iconSizes.xl} color="primary" />
       </View>
       {uri !== null && (
         <Image
@@ -60,8 +62,7 @@ export function VideoThumbnail({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    width: 116,
-    height: 76,
+    ...THUMBNAIL_SIZE,
     overflow: "hidden",
     borderRadius: radii.md,
     backgroundColor: colors.primaryTint,

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { radii, sizes, spacing, useTheme } from "@/theme";
+import { iconSizes, radii, sizes, spacing, useTheme } from "@/theme";
 
 import { Icon, type IconSource } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -72,7 +72,7 @@ export function Banner({
       {onDismiss && (
         <IconButton
           icon={Cancel01Icon}
-          iconSize={18}
+          iconSize={iconSizes.md}
           label={t("common.dismiss")}
           color={foreground}
           onPress={onDismiss}

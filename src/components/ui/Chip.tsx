@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from "@/theme";
 
+import { getHitSlop } from "./getHitSlop";
 import { getToggleProps } from "./getToggleProps";
 import { Icon, type IconSource } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
@@ -35,11 +36,11 @@ export function Chip({
       aria-label={accessibleName}
       {...getToggleProps(isSelected)}
       haptic="selection"
-      hitSlop={(sizes.touchTarget - CHIP_HEIGHT) / 2}
+      hitSlop={getHitSlop(CHIP_HEIGHT)}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {icon && <Icon icon={icon} size={16} color={foreground} />}
+      {icon && <Icon icon={icon} size={iconSizes.sm} color={foreground} />}
       <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>

@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import type { LabeledAction } from "./labeledAction";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 import { useSheet } from "./useSheet";
 
 type ConfirmSheetProps = {
@@ -43,9 +44,7 @@ export function ConfirmSheet({
   }, []);
 
   // A sheet inside a route causes no screen change that a screen reader would announce.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   const footer = (
     <>

@@ -2,7 +2,7 @@ import { HugeiconsIcon, type IconSvgElement } from "@hugeicons/react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useTheme, type ColorName } from "@/theme";
+import { type ColorName, iconSizes, useTheme } from "@/theme";
 
 export type IconSource = IconSvgElement;
 
@@ -13,7 +13,7 @@ const STROKE_WIDTH = 1.8;
 /** A decorative icon. The control that contains it provides the accessible name. */
 export function Icon({
   icon,
-  size = 20,
+  size = iconSizes.lg,
   color = "text",
   isFilled = false,
 }: IconProps): ReactElement {

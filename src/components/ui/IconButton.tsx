@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { radii, sizes, useTheme, type ColorName } from "@/theme";
 
+import { getHitSlop } from "./getHitSlop";
 import { getToggleProps } from "./getToggleProps";
 import { Icon, type IconSource } from "./Icon";
 import { ScalePressable, type ScalePressableProps } from "./ScalePressable";
@@ -55,7 +56,7 @@ export function IconButton({
   return (
     <ScalePressable
       aria-label={label}
-      hitSlop={Math.max(0, (sizes.touchTarget - size) / 2)}
+      hitSlop={getHitSlop(size)}
       {...getToggleProps(isSelected)}
       {...pressableProps}
       style={[

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { radii, spacing, useTheme, type ColorName } from "@/theme";
+import { type ColorName, radii, sizes, spacing, useTheme } from "@/theme";
 
 import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   small: { minHeight: 22, gap: spacing.xs, paddingHorizontal: spacing.sm },
-  medium: { minHeight: 32, gap: 6, paddingHorizontal: spacing.md },
+  medium: { minHeight: sizes.smallControl, gap: 6, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets, type Edge } from "react-native-safe-area-context";
 
 import { useTheme } from "@/theme";
@@ -10,7 +10,6 @@ type ScreenProps = {
   background?: "screen" | "stage";
   /** The edges that are padded by their safe area inset. */
   edges?: readonly Edge[];
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
@@ -19,7 +18,6 @@ const ALL_EDGES: readonly Edge[] = ["top", "right", "bottom", "left"];
 export function Screen({
   background = "screen",
   edges = ALL_EDGES,
-  style,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -42,7 +40,6 @@ export function Screen({
           backgroundColor: colors[background],
         },
         isCovered && styles.covered,
-        style,
       ]}
     >
       {children}

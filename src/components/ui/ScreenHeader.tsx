@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 
-import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from "@/theme";
+import { iconSizes, MAX_CONTROL_FONT_SCALE, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -38,7 +38,7 @@ export function ScreenHeader({
         {onBack && (
           <IconButton
             icon={ArrowLeft01Icon}
-            iconSize={24}
+            iconSize={iconSizes.xl}
             label={t("common.back")}
             onPress={onBack}
           />

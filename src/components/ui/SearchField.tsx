@@ -1,18 +1,12 @@
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputInstance,
-  type TextInputProps,
-  type ViewStyle,
-} from "react-native";
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 
 import {
   createThemedStyles,
+  iconSizes,
   MAX_CONTROL_FONT_SCALE,
   radii,
   sizes,
@@ -30,7 +24,6 @@ type SearchFieldProps = Omit<TextInputProps, "value" | "onChangeText" | "placeho
   /** Also the accessible name. */
   placeholder: string;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInputInstance>;
 };
 
 export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
@@ -41,7 +34,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
 
   return (
     <View style={[styles.field, style]}>
-      <Icon icon={Search01Icon} size={18} color="textMuted" />
+      <Icon icon={Search01Icon} size={iconSizes.md} color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
@@ -58,7 +51,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
       {value !== "" && (
         <IconButton
           icon={Cancel01Icon}
-          iconSize={18}
+          iconSize={iconSizes.md}
           color="textMuted"
           label={t("common.clearSearch")}
           onPress={() => onChangeText("")}

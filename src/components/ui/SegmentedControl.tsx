@@ -9,7 +9,7 @@ import { Text } from "./Text";
 export type SegmentedControlProps<Value> = {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; disabled?: boolean }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 };
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={option.disabled}
+
             haptic="selection"
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}

@@ -1,17 +1,14 @@
-import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from "@/theme";
 
-import { IconButton } from "./IconButton";
+import { SheetCloseButton } from "./SheetCloseButton";
 import { Text } from "./Text";
 
 type SheetHeaderProps = { title: string; action?: ReactNode; onClose: () => void };
 
 export function SheetHeader({ title, action, onClose }: SheetHeaderProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <Text
@@ -24,17 +21,7 @@ export function SheetHeader({ title, action, onClose }: SheetHeaderProps): React
       >
         {title}
       </Text>
-      {action ?? (
-        <IconButton
-          icon={Cancel01Icon}
-          label={t("common.close")}
-          variant="neutral"
-          size={32}
-          iconSize={18}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
-      )}
+      {action ?? <SheetCloseButton onPress={onClose} />}
     </View>
   );
 }
@@ -50,5 +37,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   title: { flex: 1, marginVertical: spacing.sm },
-  closeButton: { marginRight: spacing.sm },
 });

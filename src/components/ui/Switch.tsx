@@ -10,14 +10,13 @@ type SwitchProps = {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 };
 
 const TRACK_WIDTH = 52;
 const THUMB_SIZE = 28;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * spacing.xxs;
 
-export function Switch({ label, value, onValueChange, disabled }: SwitchProps): ReactElement {
+export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -30,7 +29,7 @@ export function Switch({ label, value, onValueChange, disabled }: SwitchProps): 
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
+
       haptic="selection"
       hitSlop={spacing.sm}
       onPress={() => onValueChange(!value)}

@@ -12,7 +12,7 @@ import {
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
-  align?: "left" | "center" | "right";
+  align?: "center";
 };
 
 const CONTROL_VARIANTS: readonly TextVariant[] = ["button", "label", "captionStrong", "micro"];

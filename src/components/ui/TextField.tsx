@@ -1,14 +1,6 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputInstance,
-  type TextInputProps,
-  type ViewStyle,
-} from "react-native";
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 
 import { countCharacters, truncateCharacters } from "@/lib/text";
 import {
@@ -23,6 +15,7 @@ import {
 } from "@/theme";
 
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 import { useIsLandscape } from "./useIsLandscape";
 
 type TextFieldProps = Omit<TextInputProps, "value" | "onChangeText" | "maxLength" | "style"> & {
@@ -35,11 +28,10 @@ type TextFieldProps = Omit<TextInputProps, "value" | "onChangeText" | "maxLength
   error?: string | null;
   isLabelHidden?: boolean;
   textVariant?: TextVariant;
-  align?: "left" | "center";
+  align?: "center";
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInputInstance>;
 };
 
 export function TextField({
@@ -68,9 +60,7 @@ export function TextField({
   const { fontFamily, fontSize, lineHeight } = typography[textVariant];
 
   // iOS has no live regions, and neither platform announces the `alert` role.
-  useEffect(() => {
-    if (error !== null) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>

@@ -1,11 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import {
   DIGIT_WIDTH_EM,
@@ -22,7 +16,6 @@ type TimeTextProps = {
   variant?: TextVariant;
   color?: ColorName;
   "aria-label"?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Draws each digit in a cell of fixed width, so that a running time does not shift sideways. */
@@ -31,13 +24,12 @@ export function TimeText({
   variant = "captionStrong",
   color,
   "aria-label": label = text,
-  style,
 }: TimeTextProps): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
   const digitStyle = { width: typography[variant].fontSize * fontScale * DIGIT_WIDTH_EM };
 
   return (
-    <View accessible aria-label={label} style={[styles.row, style]}>
+    <View accessible aria-label={label} style={styles.row}>
       {Array.from(text, (character, index) => (
         <Text
           key={index}

@@ -4,7 +4,7 @@ import { DateTime } from "luxon";
 import { groupByDate, isInLastTwelveMonths } from "@/domain/dateSections";
 import type { SearchFilter, SearchMatch, SearchResults } from "@/domain/search";
 import type { VideoSummary } from "@/domain/video";
-import { formatDate } from "@/i18n/formatters";
+import { DATE_OPTIONS, formatDate } from "@/i18n/formatters";
 
 /** `isLast` is true for the bottom row of a video's card. */
 export type MatchFields = {
@@ -38,7 +38,7 @@ export function buildVideoRows(
 ): LibraryRow[] {
   return groupByDate(videos, nowMs).flatMap(({ period, start, items }): LibraryRow[] => {
     const text = t(`library.sections.${period}`, {
-      month: start.toFormat("LLLL", { locale: "en-US" }),
+      month: start.toFormat("LLLL", DATE_OPTIONS),
       year: start.year,
     });
     return [

@@ -6,13 +6,11 @@ export type RecorderRouteParams = {
   Recorder: undefined;
 };
 
+// The iOS back swipe would compete with the pinch that zooms the camera.
 export const recorderRoutes = (
-  <Stack.Group>
-    {/* The back swipe would compete with the pinch that zooms the camera. */}
-    <Stack.Screen
-      name="Recorder"
-      component={RecorderScreen}
-      options={{ animation: "fade", gestureEnabled: false }}
-    />
-  </Stack.Group>
+  <Stack.Screen
+    name="Recorder"
+    component={RecorderScreen}
+    options={{ animation: "fade", gestureEnabled: false }}
+  />
 );

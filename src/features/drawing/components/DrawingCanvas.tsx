@@ -6,8 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { DrawingLayer } from "@/components/media/DrawingLayer";
 import { useVideoViewport } from "@/components/media/useVideoViewport";
 import { VideoStage } from "@/components/media/VideoStage";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { FailureState } from "@/components/ui/FailureState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { type EditorEvent, type EditorState, getDraftShape } from "@/domain/drawingEditor";
 import type { Video } from "@/domain/video";
@@ -41,14 +40,12 @@ export function DrawingCanvas({
 
   if (hasFailed) {
     return (
-      <EmptyState
+      <FailureState
         icon={VideoOffIcon}
-        tone="danger"
-        title={t("drawing.loadFailure.title")}
-        message={t("drawing.loadFailure.message")}
-      >
-        <Button label={t("common.retry")} onPress={onRetry} />
-      </EmptyState>
+        title={t("drawing.loadFailed.title")}
+        message={t("drawing.loadFailed.message")}
+        onRetry={onRetry}
+      />
     );
   }
 

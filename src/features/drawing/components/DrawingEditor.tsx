@@ -2,7 +2,7 @@ import { type ReactElement, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardSheet } from "@/components/ui/DiscardSheet";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useHardwareBack } from "@/components/ui/useHardwareBack";
@@ -69,13 +69,10 @@ export function DrawingEditor({ video, marker }: DrawingEditorProps): ReactEleme
         </DrawingLayout>
       </Screen>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t("drawing.discard.title")}
+        <DiscardSheet
           message={t("drawing.discard.message")}
-          confirmLabel={t("drawing.discard.confirm")}
           cancelLabel={t("drawing.discard.cancel")}
-          isDestructive
-          onConfirm={closeScreen}
+          onDiscard={closeScreen}
           onClosed={() => setIsConfirmingDiscard(false)}
         />
       )}

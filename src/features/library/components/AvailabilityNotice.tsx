@@ -1,22 +1,19 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CloudIcon from "@hugeicons/core-free-icons/CloudIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { MissingVideoButtons } from "@/components/media/MissingVideoButtons";
+import { AsyncButton } from "@/components/ui/AsyncButton";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { VideoAvailability } from "@/domain/video";
-import { logError } from "@/lib/logError";
 import { useAppDispatch } from "@/store/hooks";
 import { downloadVideo, restoreGalleryAccess } from "@/store/library/accessThunks";
-import type { AppThunk } from "@/store/types";
-import { createThemedStyles, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, spacing } from "@/theme";
 
 const APPEARANCES = {
   missing: { icon: Alert02Icon, color: "warningText" },
@@ -29,84 +26,48 @@ type AvailabilityNoticeProps = {
   availability: Exclude<VideoAvailability, "available">;
 };
 
-type RecoveryButtonProps = {
-  label: string;
-  thunk: AppThunk<Promise<void>>;
-  failureMessage: string;
-};
-
-function RecoveryButton({ label, thunk, failureMessage }: RecoveryButtonProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function runThunk(): Promise<void> {
-    setIsBusy(true);
-    try {
-      await dispatch(thunk);
-    } catch (error) {
-      logError("RecoveryButton", error);
-      showToast({ message: failureMessage, tone: "error" });
-    }
-    setIsBusy(false);
-  }
-
-  return (
-    <Button
-      label={label}
-      variant="tinted"
-      size="medium"
-      isBusy={isBusy}
-      onPress={() => void runThunk()}
-    />
-  );
-}
-
 export function AvailabilityNotice({
   videoId,
   availability,
 }: AvailabilityNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const reportAccessFailure = useFailureToast(
+    "restoreGalleryAccess",
+    t("library.availability.accessFailed"),
+  );
+  const reportDownloadFailure = useFailureToast(
+    "downloadVideo",
+    t("library.availability.downloadFailed"),
+  );
   const styles = useStyles();
   const { icon, color } = APPEARANCES[availability];
 
   return (
     <View style={styles.container}>
       <View style={styles.status}>
-        <Icon icon={icon} color={color} size={18} />
+        <Icon icon={icon} color={color} size={iconSizes.md} />
         <Text variant="bodySmall" color={color} style={styles.message}>
           {t(`library.availability.${availability}`)}
         </Text>
       </View>
-      {availability === "missing" && (
-        <ButtonRow>
-          <Button
-            label={t("common.remove")}
-            variant="outline"
-            size="medium"
-            onPress={() => navigation.navigate("DeleteVideo", { videoId })}
-          />
-          <Button
-            label={t("library.availability.relink")}
-            variant="tinted"
-            size="medium"
-            onPress={() => navigation.navigate("RelinkVideo", { videoId })}
-          />
-        </ButtonRow>
-      )}
+      {availability === "missing" && <MissingVideoButtons videoId={videoId} isCompact />}
       {availability === "accessDenied" && (
-        <RecoveryButton
+        <AsyncButton
           label={t("library.availability.allowAccess")}
-          thunk={restoreGalleryAccess()}
-          failureMessage={t("library.availability.accessFailed")}
+          variant="tinted"
+          size="medium"
+          onPress={() => dispatch(restoreGalleryAccess())}
+          onError={reportAccessFailure}
         />
       )}
       {availability === "inCloud" && (
-        <RecoveryButton
+        <AsyncButton
           label={t("library.availability.download")}
-          thunk={downloadVideo(videoId)}
-          failureMessage={t("library.availability.downloadFailed")}
+          variant="tinted"
+          size="medium"
+          onPress={() => dispatch(downloadVideo(videoId))}
+          onError={reportDownloadFailure}
         />
       )}
     </View>

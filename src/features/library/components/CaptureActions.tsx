@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/theme";
 
 export function CaptureActions(): ReactElement {
   const { t } = useTranslation();
@@ -43,8 +43,8 @@ export function CaptureActions(): ReactElement {
         </View>
       </ScalePressable>
       <ScalePressable onPress={() => navigation.navigate("ImportVideo")} style={styles.importCard}>
-        <Icon icon={ImageAdd01Icon} size={24} color="primary" />
-        <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Icon icon={ImageAdd01Icon} size={iconSizes.xl} color="primary" />
+        <Text variant="label" color="primary">
           {t("library.import")}
         </Text>
       </ScalePressable>

@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, radii, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, radii, spacing } from "@/theme";
 
 const MARKER_OFFSETS = ["12%", "60%", "83%"] as const;
 
@@ -27,7 +27,7 @@ export function EmptyLibraryIllustration(): ReactElement {
         </View>
       </View>
       <View style={styles.speechBubble}>
-        <Icon icon={Mic01Icon} size={16} color="onPrimary" />
+        <Icon icon={Mic01Icon} size={iconSizes.sm} color="onPrimary" />
         <Text variant="label" color="onPrimary" allowFontScaling={false}>
           {t("library.empty.phrase")}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { THUMBNAIL_SIZE } from "@/components/media/VideoThumbnail";
 import { Card } from "@/components/ui/Card";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { radii, spacing } from "@/theme";
@@ -17,7 +18,7 @@ export function LibrarySkeleton({ isFirstPage }: { isFirstPage: boolean }): Reac
       {isFirstPage && <Skeleton width={80} height={12} style={styles.heading} />}
       {Array.from({ length: isFirstPage ? FIRST_PAGE_ROW_COUNT : 1 }, (_, index) => (
         <Card key={index} style={styles.card}>
-          <Skeleton width={116} height={76} radius={radii.md} />
+          <Skeleton {...THUMBNAIL_SIZE} radius={radii.md} />
           <View style={styles.lines}>
             <Skeleton width={140} height={14} />
             <Skeleton width={100} height={10} />

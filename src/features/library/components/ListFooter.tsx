@@ -1,11 +1,9 @@
-import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { FailureState } from "@/components/ui/FailureState";
 import { spacing } from "@/theme";
 
 import type { PagedRows } from "../libraryRows";
@@ -25,14 +23,11 @@ export function ListFooter({ pagedRows, emptyState }: ListFooterProps): ReactEle
   if (status === "incomplete") return <LibrarySkeleton isFirstPage={isFirstPage} />;
 
   return isFirstPage ? (
-    <EmptyState
-      icon={Alert02Icon}
-      tone="danger"
+    <FailureState
       title={t("library.loadFailed.title")}
       message={t("library.loadFailed.message")}
-    >
-      <Button label={t("common.retry")} onPress={retry} />
-    </EmptyState>
+      onRetry={retry}
+    />
   ) : (
     <Banner
       tone="danger"

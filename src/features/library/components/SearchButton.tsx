@@ -5,7 +5,14 @@ import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from "@/theme";
+import {
+  createThemedStyles,
+  iconSizes,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from "@/theme";
 
 /** Looks like the search field that it opens. */
 export function SearchButton({ onPress }: { onPress: () => void }): ReactElement {
@@ -14,7 +21,7 @@ export function SearchButton({ onPress }: { onPress: () => void }): ReactElement
 
   return (
     <ScalePressable onPress={onPress} style={styles.button}>
-      <Icon icon={Search01Icon} size={18} color="textMuted" />
+      <Icon icon={Search01Icon} size={iconSizes.md} color="textMuted" />
       <Text color="textMuted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {t("library.search.placeholder")}
       </Text>

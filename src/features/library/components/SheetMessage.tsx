@@ -1,15 +1,14 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { spacing } from "@/theme";
 
 type SheetMessageProps = { graphic: ReactElement; title: string; message: string };
 
 export function SheetMessage({ graphic, title, message }: SheetMessageProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View accessible style={styles.container}>

@@ -13,7 +13,7 @@ import { formatDateTime } from "@/i18n/formatters";
 import { useAppSelector, useServices } from "@/store/hooks";
 import { selectIsSavingToGallery } from "@/store/videos/videoFilesSlice";
 import { getThumbnailUri } from "@/store/videos/videoUris";
-import { createThemedStyles, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, spacing } from "@/theme";
 
 type CaptionKey = "savingToGallery" | "notInGallery" | "recovered" | "imported" | "received";
 
@@ -42,7 +42,7 @@ export function VideoOverview({ video }: { video: VideoSummary }): ReactElement 
       >
         {isMissing && (
           <View style={styles.missingOverlay}>
-            <Icon icon={VideoOffIcon} size={24} color="onStage" />
+            <Icon icon={VideoOffIcon} size={iconSizes.xl} color="onStage" />
           </View>
         )}
       </VideoThumbnail>

@@ -47,10 +47,10 @@ export function useMatchRows(filter: SearchFilter | null): PagedRows {
       }
     };
     const delayMs = requestedFilter.type === "text" ? TYPING_DEBOUNCE_MS : 0;
-    const timer = setTimeout(() => void loadMatches(), delayMs);
+    const timeoutId = setTimeout(() => void loadMatches(), delayMs);
     return () => {
       isStale = true;
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
     };
   }, [dispatch, isFocused, request, t, videos]);
 

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppDispatch, useAppSelector, useServices } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { checkLoadedVideos, checkVideos } from "@/store/library/accessThunks";
+import { useLifecycleListener } from "@/store/useLifecycleListener";
 import { selectLibraryVideos, selectPaging } from "@/store/videos/videosSlice";
 import { loadNextVideoPage } from "@/store/videos/videoThunks";
 
@@ -11,7 +12,6 @@ import { buildVideoRows, type PagedRows } from "../libraryRows";
 /** Loads the library by page. Checks each video's file when it loads and on every foreground. */
 export function useVideoRows(): PagedRows {
   const { t } = useTranslation();
-  const { device } = useServices();
   const dispatch = useAppDispatch();
   const videos = useAppSelector(selectLibraryVideos);
   const { status, hasNextPage } = useAppSelector(selectPaging);
@@ -29,15 +29,10 @@ export function useVideoRows(): PagedRows {
     void dispatch(checkVideos(newIds));
   }, [dispatch, videos]);
 
-  useEffect(
-    () =>
-      device.subscribeToLifecycle((state) => {
-        if (state !== "active") return;
-        setForegroundTimeMs(Date.now());
-        void dispatch(checkLoadedVideos());
-      }),
-    [device, dispatch],
-  );
+  useLifecycleListener("active", () => {
+    setForegroundTimeMs(Date.now());
+    void dispatch(checkLoadedVideos());
+  });
 
   const loadPage = (): void => void dispatch(loadNextVideoPage());
   const completeness = hasNextPage ? "incomplete" : "complete";

@@ -6,9 +6,8 @@ import { ActivityIndicator, View } from "react-native";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { useSheet } from "@/components/ui/useSheet";
-import { logError } from "@/lib/logError";
 import { useServices } from "@/store/hooks";
 import { useTheme } from "@/theme";
 
@@ -18,7 +17,7 @@ export function LibraryMenuScreen({
   const { t } = useTranslation();
   const { incomingFiles } = useServices();
   const { colors } = useTheme();
-  const showToast = useToast();
+  const reportFailure = useFailureToast("pickFile", t("library.menu.pickFailed"));
   const sheet = useSheet(navigation.goBack);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -29,8 +28,7 @@ export function LibraryMenuScreen({
       const uri = await incomingFiles.pickFile();
       if (uri !== null) sheet.closeThen(() => navigation.navigate("ReceivePackage", { uri }));
     } catch (error) {
-      logError("pickFile", error);
-      showToast({ message: t("library.menu.pickFailed"), tone: "error" });
+      reportFailure(error);
     }
     setIsPicking(false);
   }

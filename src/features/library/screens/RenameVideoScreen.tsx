@@ -3,48 +3,25 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardSheet } from "@/components/ui/DiscardSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useSheet } from "@/components/ui/useSheet";
-import { normalizeTitle } from "@/domain/library";
 import { MAX_TITLE_LENGTH } from "@/domain/video";
-import { logError } from "@/lib/logError";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectVideo } from "@/store/videos/videosSlice";
-import { updateVideo } from "@/store/videos/videoThunks";
+
+import { useTitleForm } from "../hooks/useTitleForm";
 
 export function RenameVideoScreen({
   navigation,
   route,
 }: ReactNavigation.ScreenProps<"RenameVideo">): ReactElement {
-  const { videoId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const sheet = useSheet(navigation.goBack);
-  const storedTitle = useAppSelector((state) => selectVideo(state, videoId)?.title ?? "");
-  const [text, setText] = useState(storedTitle);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const form = useTitleForm(route.params.videoId, sheet.close);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const title = normalizeTitle(text);
-  const hasUnsavedTitle = title !== "" && title !== storedTitle;
 
-  async function saveTitle(): Promise<void> {
-    if (title === "") {
-      setErrorMessage(t("library.rename.required"));
-      return;
-    }
-    try {
-      await dispatch(updateVideo(videoId, { title }));
-      sheet.close();
-    } catch (error) {
-      logError("saveTitle", error);
-      setErrorMessage(t("common.saveFailed"));
-    }
-  }
-
-  function requestDismissal(): void {
-    if (hasUnsavedTitle) setIsConfirmingDiscard(true);
+  function handleCancel(): void {
+    if (form.hasChanges) setIsConfirmingDiscard(true);
     else sheet.close();
   }
 
@@ -53,11 +30,11 @@ export function RenameVideoScreen({
       <Sheet
         controller={sheet}
         title={t("library.rename.title")}
-        onDismissRequest={requestDismissal}
+        onDismissRequest={handleCancel}
         footer={
           <ButtonRow>
-            <Button label={t("common.cancel")} variant="outline" onPress={requestDismissal} />
-            <Button label={t("common.save")} onPress={() => void saveTitle()} />
+            <Button label={t("common.cancel")} variant="outline" onPress={handleCancel} />
+            <Button label={t("common.save")} onPress={() => void form.submitTitle()} />
           </ButtonRow>
         }
       >
@@ -65,26 +42,20 @@ export function RenameVideoScreen({
           autoFocus
           selectTextOnFocus
           label={t("library.rename.label")}
-          value={text}
-          onChangeText={(newText) => {
-            setText(newText);
-            setErrorMessage(undefined);
-          }}
+          value={form.title}
+          onChangeText={form.changeTitle}
           maxCharacters={MAX_TITLE_LENGTH}
           hasCounter
-          error={errorMessage}
+          error={form.error}
           returnKeyType="done"
-          onSubmitEditing={() => void saveTitle()}
+          onSubmitEditing={() => void form.submitTitle()}
         />
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmSheet
+        <DiscardSheet
           title={t("library.rename.discardTitle")}
-          message={t("library.rename.discardMessage", { title: storedTitle })}
-          confirmLabel={t("library.rename.discard")}
-          cancelLabel={t("library.rename.keepEditing")}
-          isDestructive
-          onConfirm={sheet.close}
+          message={t("library.rename.discardMessage", { title: form.storedTitle })}
+          onDiscard={sheet.close}
           onClosed={() => setIsConfirmingDiscard(false)}
         />
       )}

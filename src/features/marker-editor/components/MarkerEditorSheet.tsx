@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardSheet } from "@/components/ui/DiscardSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
@@ -100,13 +100,9 @@ export function MarkerEditorSheet({
         />
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t("markerEditor.discard.title")}
-          message={t("markerEditor.discard.message")}
-          confirmLabel={t("markerEditor.discard.confirm")}
-          cancelLabel={t("markerEditor.discard.cancel")}
-          isDestructive
-          onConfirm={sheet.close}
+        <DiscardSheet
+          message={t("markerEditor.discardMessage")}
+          onDiscard={sheet.close}
           onClosed={() => setIsConfirmingDiscard(false)}
         />
       )}

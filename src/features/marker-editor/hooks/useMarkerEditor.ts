@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useToast } from "@/components/ui/ToastProvider";
+import { useMarkerDeletedToast } from "@/components/media/useMarkerDeletedToast";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { SheetController } from "@/components/ui/useSheet";
 import type { NumberedMarker } from "@/domain/marker";
 import { normalizeStudentName } from "@/domain/student";
-import { logError } from "@/lib/logError";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMarker, editMarker, restoreMarker } from "@/store/markers/markerThunks";
 import { addStudent } from "@/store/students/studentThunks";
@@ -29,18 +28,13 @@ export function useMarkerEditor(
   draft: MarkerDraftState,
   sheet: SheetController,
 ): MarkerEditor {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showDeletedToast = useMarkerDeletedToast();
+  const reportFailure = useFailureToast("marker edit");
   const [hasSaveAttempt, setHasSaveAttempt] = useState(false);
   const [newStudentName, setNewStudentName] = useState<string | null>(null);
   const markerKey = { videoId: marker.videoId, markerId: marker.id };
-
-  function reportFailure(error: unknown): void {
-    logError("marker edit", error);
-    showToast({ message: t("common.saveFailed"), tone: "error" });
-  }
 
   async function addTypedStudent(): Promise<string | undefined> {
     const name = normalizeStudentName(newStudentName ?? "");
@@ -68,13 +62,7 @@ export function useMarkerEditor(
   async function deleteWithUndo(): Promise<void> {
     await dispatch(deleteMarker(marker));
     sheet.close();
-    showToast({
-      message: t("markerEditor.deleted", { number: marker.number }),
-      action: {
-        label: t("common.undo"),
-        onPress: () => void dispatch(restoreMarker(marker)).catch(reportFailure),
-      },
-    });
+    showDeletedToast(marker.number, () => dispatch(restoreMarker(marker)));
   }
 
   return {

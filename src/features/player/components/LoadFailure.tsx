@@ -1,10 +1,8 @@
-import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { FailureState } from "@/components/ui/FailureState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 
@@ -15,14 +13,11 @@ export function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement 
   return (
     <Screen background="stage">
       <ScreenHeader title="" onBack={() => navigation.goBack()} />
-      <EmptyState
-        icon={Alert02Icon}
-        tone="danger"
+      <FailureState
         title={t("player.loadFailed.title")}
         message={t("player.loadFailed.message")}
-      >
-        <Button label={t("common.retry")} onPress={onRetry} />
-      </EmptyState>
+        onRetry={onRetry}
+      />
     </Screen>
   );
 }

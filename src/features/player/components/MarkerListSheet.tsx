@@ -1,4 +1,3 @@
-import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
 import LocationAdd01Icon from "@hugeicons/core-free-icons/LocationAdd01Icon";
 import type { ReactElement } from "react";
@@ -8,19 +7,17 @@ import { StyleSheet, View } from "react-native";
 import { MarkerFilterChips } from "@/components/media/MarkerFilterChips";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetCloseButton } from "@/components/ui/SheetCloseButton";
 import { useSheet } from "@/components/ui/useSheet";
 import type { NumberedMarker } from "@/domain/marker";
 import { findCurrentMarker } from "@/domain/markerNavigation";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 import { formatMarkerCount } from "../markerText";
 import { MarkerList } from "./MarkerList";
 import { PlayButton } from "./PlayButton";
-
-const HEADER_BUTTON_SIZE = 32;
 
 type MarkerListSheetProps = {
   height: number;
@@ -54,15 +51,8 @@ export function MarkerListSheet({
       isScrimTransparent={!isCoveringVideo}
       headerAction={
         <View style={styles.headerActions}>
-          <PlayButton size={HEADER_BUTTON_SIZE} />
-          <IconButton
-            icon={Cancel01Icon}
-            label={t("common.close")}
-            variant="neutral"
-            size={HEADER_BUTTON_SIZE}
-            iconSize={18}
-            onPress={sheet.close}
-          />
+          <PlayButton size={sizes.smallControl} />
+          <SheetCloseButton onPress={sheet.close} />
         </View>
       }
     >
@@ -100,6 +90,6 @@ export function MarkerListSheet({
 }
 
 const styles = StyleSheet.create({
-  headerActions: { flexDirection: "row", gap: spacing.md, marginRight: spacing.sm },
+  headerActions: { flexDirection: "row", gap: spacing.md },
   chips: { marginBottom: spacing.sm },
 });

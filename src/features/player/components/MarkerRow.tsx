@@ -13,13 +13,11 @@ import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
 import type { NumberedMarker } from "@/domain/marker";
 import { formatTimecode } from "@/domain/timecode";
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, radii, spacing } from "@/theme";
 
 import { describeMarker, getNoteText, hasNote } from "../markerText";
 
 const NUMBER_SIZE = 32;
-const DETAIL_ICON_SIZE = 14;
-const ACTION_ICON_SIZE = 18;
 const COLLAPSED_NOTE_LINE_COUNT = 3;
 
 type MarkerRowProps = {
@@ -52,11 +50,7 @@ export function MarkerRow({
         onPress={onPress}
       >
         <View style={[styles.number, isCurrent && styles.currentNumber]}>
-          <Text
-            variant="label"
-            color={isCurrent ? "onMarker" : "text"}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <Text variant="label" color={isCurrent ? "onMarker" : "text"}>
             {number}
           </Text>
         </View>
@@ -68,12 +62,12 @@ export function MarkerRow({
             {source !== "imported" && (
               <Icon
                 icon={source === "voice" ? Mic01Icon : Tap01Icon}
-                size={DETAIL_ICON_SIZE}
+                size={iconSizes.xs}
                 color="textMuted"
               />
             )}
             {marker.drawing.length > 0 && (
-              <Icon icon={PencilIcon} size={DETAIL_ICON_SIZE} color="textMuted" />
+              <Icon icon={PencilIcon} size={iconSizes.xs} color="textMuted" />
             )}
           </View>
           <Text
@@ -87,14 +81,14 @@ export function MarkerRow({
       <IconButton
         icon={PencilEdit02Icon}
         label={t("player.list.edit", { number })}
-        iconSize={ACTION_ICON_SIZE}
+        iconSize={iconSizes.md}
         color="textMuted"
         onPress={onEdit}
       />
       <IconButton
         icon={Delete02Icon}
         label={t("player.list.delete", { number })}
-        iconSize={ACTION_ICON_SIZE}
+        iconSize={iconSizes.md}
         color="textMuted"
         onPress={onDelete}
       />

@@ -10,7 +10,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import type { NumberedMarker } from "@/domain/marker";
 import { formatTimecode } from "@/domain/timecode";
-import { MAX_CONTROL_FONT_SCALE, spacing } from "@/theme";
+import { iconSizes, spacing } from "@/theme";
 
 import { useReview } from "../hooks/useReview";
 
@@ -36,19 +36,14 @@ export function NotesPanelHeader({
         size="small"
         style={styles.position}
       />
-      <Text
-        variant="label"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.time}
-      >
+      <Text variant="label" color="textSecondary" style={styles.time}>
         {formatTimecode(marker.timeMs)}
       </Text>
       {!isCollapsed && (
         <IconButton
           icon={PencilEdit02Icon}
           label={t("player.list.edit", { number: marker.number })}
-          iconSize={18}
+          iconSize={iconSizes.md}
           color="onStageMuted"
           onPress={() => editMarker(marker)}
         />

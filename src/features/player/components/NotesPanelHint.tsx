@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { Marker } from "@/domain/marker";
 import { formatTimecode } from "@/domain/timecode";
-import { spacing } from "@/theme";
+import { iconSizes, spacing } from "@/theme";
 
 /** The content of the notes panel before the first marker, or for a video without markers. */
 export function NotesPanelHint({ firstMarker }: { firstMarker: Marker | undefined }): ReactElement {
@@ -16,7 +16,11 @@ export function NotesPanelHint({ firstMarker }: { firstMarker: Marker | undefine
 
   return (
     <View style={styles.hint}>
-      <Icon icon={firstMarker ? Location01Icon : LocationAdd01Icon} size={24} color="marker" />
+      <Icon
+        icon={firstMarker ? Location01Icon : LocationAdd01Icon}
+        size={iconSizes.xl}
+        color="marker"
+      />
       <View style={styles.text}>
         <Text variant="subtitle" color="onStage">
           {firstMarker

@@ -3,9 +3,10 @@ import PlayIcon from "@hugeicons/core-free-icons/PlayIcon";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getHitSlop } from "@/components/ui/getHitSlop";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
-import { createThemedStyles, radii, sizes } from "@/theme";
+import { createThemedStyles, radii } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 
@@ -20,7 +21,7 @@ export function PlayButton({ size }: { size: number }): ReactElement {
   return (
     <ScalePressable
       aria-label={t(isPlaying ? "player.pause" : "player.play")}
-      hitSlop={Math.max(0, (sizes.touchTarget - size) / 2)}
+      hitSlop={getHitSlop(size)}
       style={[styles.button, { width: size, height: size }]}
       onPress={playback.togglePlaying}
     >

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CaptionedButton } from "@/components/media/CaptionedButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { PLAYBACK_SPEEDS, type PlaybackSpeed } from "@/domain/playback";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
@@ -15,14 +16,13 @@ import { updateSettings } from "@/store/settings/settingsThunks";
 import { updateVideo } from "@/store/videos/videoThunks";
 import { spacing } from "@/theme";
 
-import { useFailureToast } from "../hooks/useFailureToast";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 
 /** The row of tools. `children` appear under it, except while the speed picker is open there. */
 export function ReviewTools({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reportFailure = useFailureToast();
+  const reportFailure = useFailureToast("review tool change");
   const { video, playback, filter, toggleLoop, drawAtPosition } = useReview();
   const leadInEnabled = useAppSelector((state) => selectSettings(state).leadInEnabled);
   const speed = usePlaybackSelector((state) => state.speed);

@@ -5,15 +5,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { getHitSlop } from "@/components/ui/getHitSlop";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from "@/theme";
 
 import { useReview } from "../hooks/useReview";
-
-const PILL_HEIGHT = 32;
 
 /** Shows that a student filter is on, and clears it when pressed. */
 function FilterPill({ name, onClear }: { name: string; onClear: () => void }): ReactElement {
@@ -24,21 +23,15 @@ function FilterPill({ name, onClear }: { name: string; onClear: () => void }): R
     <ScalePressable
       aria-label={t("player.filter.clear", { name })}
       haptic="selection"
-      hitSlop={(sizes.touchTarget - PILL_HEIGHT) / 2}
+      hitSlop={getHitSlop(sizes.smallControl)}
       style={styles.pill}
       onPress={onClear}
     >
-      <Icon icon={FilterIcon} size={14} color="onPrimary" />
-      <Text
-        variant="label"
-        color="onPrimary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
-      >
+      <Icon icon={FilterIcon} size={iconSizes.xs} color="onPrimary" />
+      <Text variant="label" color="onPrimary" numberOfLines={1} style={styles.label}>
         {t("player.filter.active", { name })}
       </Text>
-      <Icon icon={Cancel01Icon} size={14} color="onPrimary" />
+      <Icon icon={Cancel01Icon} size={iconSizes.xs} color="onPrimary" />
     </ScalePressable>
   );
 }
@@ -79,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    height: PILL_HEIGHT,
+    height: sizes.smallControl,
     maxWidth: 200,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

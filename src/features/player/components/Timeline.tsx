@@ -5,7 +5,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { TimeText } from "@/components/ui/TimeText";
 import { formatDuration, formatTimecode } from "@/domain/timecode";
-import { MAX_CONTROL_FONT_SCALE } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 import { TIME_ROW_HEIGHT, TRACK_INSET } from "../timelineMetrics";
@@ -65,11 +64,7 @@ export function Timeline({ style }: { style?: StyleProp<ViewStyle> }): ReactElem
       <TimelineValue
         track={<TimelineTrack />}
         duration={
-          <Text
-            variant="captionStrong"
-            color="onStageMuted"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
+          <Text variant="captionStrong" color="onStageMuted">
             {formatDuration(video.durationMs)}
           </Text>
         }

@@ -88,6 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     top: TRACK_CENTER_Y - LOOP_HEIGHT / 2,
     height: LOOP_HEIGHT,
     borderRadius: radii.pill,
-    backgroundColor: colors.primaryPressed,
+    backgroundColor: colors.loopRange,
   },
 }));

@@ -2,24 +2,23 @@ import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CloudDownloadIcon from "@hugeicons/core-free-icons/CloudDownloadIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import VideoOffIcon from "@hugeicons/core-free-icons/VideoOffIcon";
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { MissingVideoButtons } from "@/components/media/MissingVideoButtons";
+import { AsyncButton } from "@/components/ui/AsyncButton";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { Video, VideoAvailability } from "@/domain/video";
 import { useAppDispatch } from "@/store/hooks";
 import { checkVideos, downloadVideo, restoreGalleryAccess } from "@/store/library/accessThunks";
 import { spacing } from "@/theme";
 
-import { useFailureToast } from "../hooks/useFailureToast";
-
-const BADGES = {
+const APPEARANCES = {
   missing: { icon: VideoOffIcon, tone: "warning" },
   accessDenied: { icon: SquareLock02Icon, tone: "warning" },
   inCloud: { icon: CloudDownloadIcon, tone: "info" },
@@ -32,17 +31,22 @@ export type UnavailableNoticeProps = {
   onRetry: () => void;
 };
 
-/** Says why a video cannot be played, with the action that resolves it. */
+/** Shows why a video cannot be played, with the action that resolves it. */
 export function UnavailableNotice({
   video,
   reason,
   onRetry,
 }: UnavailableNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const reportFailure = useFailureToast();
-  const [isDownloading, setIsDownloading] = useState(false);
+  const reportAccessFailure = useFailureToast(
+    "restoreGalleryAccess",
+    t("library.availability.accessFailed"),
+  );
+  const reportDownloadFailure = useFailureToast(
+    "downloadVideo",
+    t("library.availability.downloadFailed"),
+  );
   const videoId = video.id;
   // A recording that left no playable file has never had a size.
   const textKey = reason === "missing" && video.sizeBytes === 0 ? "lost" : reason;
@@ -50,20 +54,13 @@ export function UnavailableNotice({
   function requestAccess(): void {
     dispatch(restoreGalleryAccess())
       .then(() => dispatch(checkVideos([videoId])))
-      .catch((error: unknown) => reportFailure(error, t("library.availability.accessFailed")));
-  }
-
-  function startDownload(): void {
-    setIsDownloading(true);
-    dispatch(downloadVideo(videoId))
-      .finally(() => setIsDownloading(false))
-      .catch((error: unknown) => reportFailure(error, t("library.availability.downloadFailed")));
+      .catch(reportAccessFailure);
   }
 
   return (
     <Card style={styles.card}>
       <View style={styles.explanation}>
-        <IconBadge {...BADGES[reason]} size={72} shape="circle" />
+        <IconBadge {...APPEARANCES[reason]} size={72} />
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {t(`player.unavailable.${textKey}.title`)}
         </Text>
@@ -71,27 +68,15 @@ export function UnavailableNotice({
           {t(`player.unavailable.${textKey}.message`)}
         </Text>
       </View>
-      {reason === "missing" && (
-        <ButtonRow>
-          <Button
-            label={t("common.remove")}
-            variant="outline"
-            onPress={() => navigation.navigate("DeleteVideo", { videoId })}
-          />
-          <Button
-            label={t("library.availability.relink")}
-            onPress={() => navigation.navigate("RelinkVideo", { videoId })}
-          />
-        </ButtonRow>
-      )}
+      {reason === "missing" && <MissingVideoButtons videoId={videoId} />}
       {reason === "accessDenied" && (
         <Button label={t("library.availability.allowAccess")} onPress={requestAccess} />
       )}
       {reason === "inCloud" && (
-        <Button
+        <AsyncButton
           label={t("library.availability.download")}
-          isBusy={isDownloading}
-          onPress={startDownload}
+          onPress={() => dispatch(downloadVideo(videoId))}
+          onError={reportDownloadFailure}
         />
       )}
       {reason === "playbackFailed" && <Button label={t("common.retry")} onPress={onRetry} />}

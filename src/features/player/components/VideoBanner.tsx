@@ -4,13 +4,13 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
 import { requestGallerySave } from "@/store/videos/galleryThunks";
 import { selectIsSavingToGallery } from "@/store/videos/videoFilesSlice";
 import { selectVideo } from "@/store/videos/videosSlice";
 import { updateVideo } from "@/store/videos/videoThunks";
 
-import { useFailureToast } from "../hooks/useFailureToast";
 import { useReview } from "../hooks/useReview";
 
 type VideoBannerProps = {
@@ -30,16 +30,18 @@ export function VideoBanner({
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const reportFailure = useFailureToast();
+  const reportFailure = useFailureToast("video banner action");
   const { id, stopReason, gallerySaveFailure } = useReview().video;
   const isSaving = useAppSelector((state) => selectIsSavingToGallery(state, id));
 
   async function saveToGallery(): Promise<void> {
     await dispatch(requestGallerySave(id));
     const failure = selectVideo(store.getState(), id)?.gallerySaveFailure;
-    if (failure === null) showToast({ message: t("player.gallery.saved"), tone: "success" });
-    else if (failure !== "galleryDenied")
+    if (failure === null) {
+      showToast({ message: t("player.gallery.saved"), tone: "success" });
+    } else if (failure !== "galleryDenied") {
       showToast({ message: t("player.gallery.failed"), tone: "error" });
+    }
   }
 
   if (stopReason !== null) {
@@ -54,7 +56,7 @@ export function VideoBanner({
     );
   }
   if (gallerySaveFailure === null || isGalleryFailureDismissed) return null;
-  if (isSaving) return <Banner tone="info" message={t("player.gallery.saving")} style={style} />;
+  if (isSaving) return <Banner message={t("player.gallery.saving")} style={style} />;
 
   return (
     <Banner

@@ -6,13 +6,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Slider } from "@/components/ui/Slider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { SETTING_RANGES } from "@/domain/settings";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
 import { updateSettings } from "@/store/settings/settingsThunks";
-import { spacing } from "@/theme";
+import { iconSizes, spacing } from "@/theme";
 
-import { useFailureToast } from "../hooks/useFailureToast";
 import { useReview } from "../hooks/useReview";
 
 /** Equal to the height of the speed picker, which replaces this row without moving the dock. */
@@ -21,7 +21,7 @@ const ROW_HEIGHT = 50;
 export function VolumeControl(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reportFailure = useFailureToast();
+  const reportFailure = useFailureToast("storeVolume");
   const { playback } = useReview();
   const storedVolume = useAppSelector((state) => selectSettings(state).volume);
 
@@ -31,7 +31,7 @@ export function VolumeControl(): ReactElement {
 
   return (
     <View style={styles.row}>
-      <Icon icon={VolumeLowIcon} size={18} color="onStageMuted" />
+      <Icon icon={VolumeLowIcon} size={iconSizes.md} color="onStageMuted" />
       <Slider
         {...SETTING_RANGES.volume}
         label={t("player.volume")}
@@ -42,7 +42,7 @@ export function VolumeControl(): ReactElement {
         onChange={playback.setVolume}
         onCommit={storeVolume}
       />
-      <Icon icon={VolumeHighIcon} size={18} color="onStageMuted" />
+      <Icon icon={VolumeHighIcon} size={iconSizes.md} color="onStageMuted" />
     </View>
   );
 }

@@ -28,8 +28,8 @@ export function useLandscapeOverlay(isEnabled: boolean): LandscapeOverlay {
 
   useEffect(() => {
     if (!isAutoHiding || state.mode !== "visible") return undefined;
-    const timer = setTimeout(() => setState({ mode: "hidden" }), HIDE_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setState({ mode: "hidden" }), HIDE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [isAutoHiding, state]);
 
   // The controls return when playback pauses or ends.

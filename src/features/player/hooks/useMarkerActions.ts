@@ -3,13 +3,13 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { NumberedMarker } from "@/domain/marker";
 import { findCurrentMarker, isPositionAtMarker } from "@/domain/markerNavigation";
 import { useAppDispatch } from "@/store/hooks";
 import { type AddedMarker, addMarker } from "@/store/markers/markerThunks";
 
 import type { PlaybackController } from "../playback/playbackController";
-import { useFailureToast } from "./useFailureToast";
 import type { StudentFilter } from "./useStudentFilter";
 
 export type MarkerActions = {
@@ -36,7 +36,7 @@ export function useMarkerActions({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const reportFailure = useFailureToast();
+  const reportFailure = useFailureToast("addMarker");
   const shouldResumeRef = useRef(false);
   const isAddingRef = useRef(false);
 
@@ -75,8 +75,9 @@ export function useMarkerActions({
     try {
       const added = await findOrAddMarker();
       // The filter would hide the marker that the user is about to work on.
-      if (filter.student && !added.marker.studentIds.includes(filter.student.id))
+      if (filter.student && !added.marker.studentIds.includes(filter.student.id)) {
         filter.selectStudent(null);
+      }
       if (navigation.isFocused()) openMarker(added);
     } catch (error) {
       reportFailure(error);
@@ -87,8 +88,9 @@ export function useMarkerActions({
   function addMarkerAtPosition(): void {
     const wasPlaying = pausePlayback();
     void openMarkerAtPosition(({ marker, isMerged }) => {
-      if (isMerged)
+      if (isMerged) {
         showToast({ message: t("player.markerExists", { number: marker.number }), tone: "marker" });
+      }
       jumpToMarkerFrame(marker);
       openEditor(marker, wasPlaying);
     });

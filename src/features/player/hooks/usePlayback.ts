@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { VideoPlayer } from "expo-video";
 import { useEffect, useEffectEvent, useMemo } from "react";
 
-import { useAppSelector, useServices } from "@/store/hooks";
+import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
+import { useLifecycleListener } from "@/store/useLifecycleListener";
 
 import { ignoreCommandsAfterDisconnect } from "../playback/ignoreCommandsAfterDisconnect";
 import { createPlaybackController, type PlaybackController } from "../playback/playbackController";
@@ -15,7 +16,6 @@ export function usePlayback(
   onFailure: (positionMs: number) => void,
 ): PlaybackController {
   const navigation = useNavigation();
-  const { device } = useServices();
   const volume = useAppSelector((state) => selectSettings(state).volume);
   const playback = useMemo(
     () => ignoreCommandsAfterDisconnect(createPlaybackController(player, durationMs)),
@@ -40,13 +40,7 @@ export function usePlayback(
 
   useEffect(() => navigation.addListener("blur", playback.pause), [navigation, playback]);
 
-  useEffect(
-    () =>
-      device.subscribeToLifecycle((state) => {
-        if (state === "background") playback.pause();
-      }),
-    [device, playback],
-  );
+  useLifecycleListener("background", playback.pause);
 
   return playback;
 }

@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 
 import { logError } from "@/lib/logError";
-import { useAppDispatch, useServices } from "@/store/hooks";
+import { useAppDispatch } from "@/store/hooks";
 import { checkVideos } from "@/store/library/accessThunks";
 import { loadVideoForReview } from "@/store/player/playerThunks";
+import { useLifecycleListener } from "@/store/useLifecycleListener";
 import { retainVideoFile } from "@/store/videos/galleryThunks";
 
 type LoadStatus = "loading" | "loaded" | "failed";
@@ -14,7 +15,6 @@ type LoadStatus = "loading" | "loaded" | "failed";
  */
 export function useVideoLoader(videoId: string): { status: LoadStatus; reload: () => void } {
   const dispatch = useAppDispatch();
-  const { device } = useServices();
   const [status, setStatus] = useState<LoadStatus>("loading");
 
   useEffect(() => dispatch(retainVideoFile(videoId)), [dispatch, videoId]);
@@ -30,13 +30,7 @@ export function useVideoLoader(videoId: string): { status: LoadStatus; reload: (
     );
   }, [dispatch, status, videoId]);
 
-  useEffect(
-    () =>
-      device.subscribeToLifecycle((state) => {
-        if (state === "active") void dispatch(checkVideos([videoId]));
-      }),
-    [device, dispatch, videoId],
-  );
+  useLifecycleListener("active", () => void dispatch(checkVideos([videoId])));
 
   return { status, reload: () => setStatus("loading") };
 }

@@ -10,7 +10,7 @@ import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsCameraBusy } from "@/store/recorder/recorderSlice";
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, iconSizes, radii, sizes, spacing } from "@/theme";
 
 import type { CameraOptions } from "../hooks/useCameraOptions";
 import { useZoomFactor } from "../hooks/useZoomFactor";
@@ -55,7 +55,7 @@ export function FlipButton({ options }: CameraButtonProps): ReactElement {
   return (
     <IconButton
       icon={CameraRotated01Icon}
-      iconSize={24}
+      iconSize={iconSizes.xl}
       size={LARGE_BUTTON_SIZE}
       label={t("recorder.controls.flip")}
       variant="overVideo"

@@ -14,8 +14,11 @@ export function ElapsedTime({ getElapsedMs }: { getElapsedMs: () => number }): R
   const [time, setTime] = useState(() => formatDuration(getElapsedMs()));
 
   useEffect(() => {
-    const timer = setInterval(() => setTime(formatDuration(getElapsedMs())), REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(
+      () => setTime(formatDuration(getElapsedMs())),
+      REFRESH_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
   }, [getElapsedMs]);
 
   return (

@@ -16,7 +16,7 @@ import {
   selectStorageLevel,
   selectVoiceStatus,
 } from "@/store/recorder/recorderSlice";
-import { spacing } from "@/theme";
+import { iconSizes, spacing } from "@/theme";
 
 import { StagePanel } from "./StagePanel";
 
@@ -41,7 +41,7 @@ export function ReadyPanel({ resolution }: { resolution: Resolution }): ReactEle
     <StagePanel accessible style={styles.panel}>
       <Icon
         icon={hasVoice ? Mic01Icon : Tap01Icon}
-        size={24}
+        size={iconSizes.xl}
         color={voiceStatus === "listening" ? "listening" : "onStageMuted"}
       />
       <View style={styles.text}>

@@ -1,14 +1,14 @@
-import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CameraOff01Icon from "@hugeicons/core-free-icons/CameraOff01Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import SecurityCheckIcon from "@hugeicons/core-free-icons/SecurityCheckIcon";
 import { useNavigation } from "@react-navigation/native";
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FailureState } from "@/components/ui/FailureState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { logError } from "@/lib/logError";
@@ -17,7 +17,7 @@ import { spacing } from "@/theme";
 
 type RetryProps = { onRetry: () => void };
 
-function RecorderMessage(props: ComponentProps<typeof EmptyState>): ReactElement {
+function MessageScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -30,7 +30,7 @@ function RecorderMessage(props: ComponentProps<typeof EmptyState>): ReactElement
           onPress={() => navigation.goBack()}
           style={styles.backButton}
         />
-        <EmptyState {...props} />
+        {children}
       </View>
     </Screen>
   );
@@ -40,11 +40,13 @@ function RecorderMessage(props: ComponentProps<typeof EmptyState>): ReactElement
 export function PermissionRequestMessage(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RecorderMessage
-      icon={SecurityCheckIcon}
-      title={t("recorder.permissionRequest.title")}
-      message={t("recorder.permissionRequest.message")}
-    />
+    <MessageScreen>
+      <EmptyState
+        icon={SecurityCheckIcon}
+        title={t("recorder.permissionRequest.title")}
+        message={t("recorder.permissionRequest.message")}
+      />
+    </MessageScreen>
   );
 }
 
@@ -60,46 +62,48 @@ export function CameraDeniedMessage(): ReactElement {
   }
 
   return (
-    <RecorderMessage
-      icon={CameraOff01Icon}
-      title={t("recorder.cameraDenied.title")}
-      message={t("recorder.cameraDenied.message")}
-    >
-      <Button label={t("common.openSettings")} onPress={openSystemSettings} />
-      <Button
-        label={t("recorder.cameraDenied.import")}
-        variant="outline"
-        onPress={() => navigation.navigate("ImportVideo")}
-      />
-    </RecorderMessage>
+    <MessageScreen>
+      <EmptyState
+        icon={CameraOff01Icon}
+        title={t("recorder.cameraDenied.title")}
+        message={t("recorder.cameraDenied.message")}
+      >
+        <Button label={t("common.openSettings")} onPress={openSystemSettings} />
+        <Button
+          label={t("recorder.cameraDenied.import")}
+          variant="outline"
+          onPress={() => navigation.navigate("ImportVideo")}
+        />
+      </EmptyState>
+    </MessageScreen>
   );
 }
 
 export function CameraFailedMessage({ onRetry }: RetryProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <RecorderMessage
-      icon={CameraOff01Icon}
-      tone="danger"
-      title={t("recorder.cameraFailed.title")}
-      message={t("recorder.cameraFailed.message")}
-    >
-      <Button label={t("common.retry")} onPress={onRetry} />
-    </RecorderMessage>
+    <MessageScreen>
+      <FailureState
+        icon={CameraOff01Icon}
+        title={t("recorder.cameraFailed.title")}
+        message={t("recorder.cameraFailed.message")}
+        onRetry={onRetry}
+      />
+    </MessageScreen>
   );
 }
 
 export function SaveFailedMessage({ onRetry }: RetryProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <RecorderMessage
-      icon={Alert02Icon}
-      tone="warning"
-      title={t("recorder.saveFailed.title")}
-      message={t("recorder.saveFailed.message")}
-    >
-      <Button label={t("common.retry")} onPress={onRetry} />
-    </RecorderMessage>
+    <MessageScreen>
+      <FailureState
+        tone="warning"
+        title={t("recorder.saveFailed.title")}
+        message={t("recorder.saveFailed.message")}
+        onRetry={onRetry}
+      />
+    </MessageScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { ScalePressable } from "@/components/ui/ScalePressable";
+import { DATE_OPTIONS } from "@/i18n/formatters";
 import { useAppSelector } from "@/store/hooks";
 import type { RecorderSession } from "@/store/recorder/recorderSession";
 import {
@@ -25,7 +26,7 @@ export function RecordButton({ session }: ShutterButtonProps): ReactElement {
   );
 
   function startRecording(): void {
-    const now = DateTime.local({ locale: "en-US" });
+    const now = DateTime.local(DATE_OPTIONS);
     const titleValues = { weekday: now.toFormat("cccc"), time: now.toFormat("HH:mm") };
     session.startRecording(t("recorder.defaultTitle", titleValues));
   }

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import type { LabeledAction } from "@/components/ui/labeledAction";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { VoiceOffReason } from "@/domain/listening";
-import { logError } from "@/lib/logError";
 import { useAppDispatch } from "@/store/hooks";
 import { resolveVoiceOffReason } from "@/store/voice/resolveVoiceOffReason";
 
@@ -27,21 +27,19 @@ export function VoiceOffBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const reportFailure = useFailureToast("resolveVoiceOffReason", t("recorder.voiceAction.failed"));
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
 
-  function runAction(): void {
+  function resolveReason(): void {
     if (reason === "languageMissing") showToast({ message: t("recorder.voiceAction.downloading") });
-    dispatch(resolveVoiceOffReason(reason)).then(onResolved, (error: unknown) => {
-      logError("resolveVoiceOffReason", error);
-      showToast({ message: t("recorder.voiceAction.failed"), tone: "error" });
-    });
+    dispatch(resolveVoiceOffReason(reason)).then(onResolved, reportFailure);
   }
 
   function getAction(): LabeledAction | undefined {
     if (reason === "unsupported") return undefined;
     if (isRecording && REASONS_WITH_EXTERNAL_ACTION.includes(reason)) return undefined;
-    return { label: t(`voice.off.actions.${reason}`), onPress: runAction };
+    return { label: t(`voice.off.actions.${reason}`), onPress: resolveReason };
   }
 
   return (

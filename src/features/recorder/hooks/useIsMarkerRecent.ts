@@ -10,8 +10,8 @@ export function useIsMarkerRecent(durationMs: number): boolean {
 
   useEffect(() => {
     if (!feedback) return undefined;
-    const timer = setTimeout(() => setExpiredFeedback(feedback), durationMs);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setExpiredFeedback(feedback), durationMs);
+    return () => clearTimeout(timeoutId);
   }, [durationMs, feedback]);
 
   return (

@@ -1,9 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { Settings } from "@/domain/settings";
-import { logError } from "@/lib/logError";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
 import { updateSettings } from "@/store/settings/settingsThunks";
@@ -18,19 +16,15 @@ export type SettingsForm = {
 };
 
 export function useSettingsForm(): SettingsForm {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const reportFailure = useFailureToast("updateSettings");
   const storedSettings = useAppSelector(selectSettings);
   const [pendingChanges, setPendingChanges] = useState<Partial<Settings>>({});
 
   function saveChanges(changes: Partial<Settings>): void {
     setPendingChanges(changes);
     dispatch(updateSettings(changes))
-      .catch((error: unknown) => {
-        logError("updateSettings", error);
-        showToast({ message: t("common.saveFailed"), tone: "error" });
-      })
+      .catch(reportFailure)
       .finally(() => setPendingChanges((current) => (current === changes ? {} : current)));
   }
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { findStudentByName, normalizeStudentName, type Student } from "@/domain/student";
 import { logError } from "@/lib/logError";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -13,7 +14,7 @@ type StudentForm = {
   student: Student | undefined;
   name: string;
   error: string | null;
-  isDirty: boolean;
+  hasChanges: boolean;
   changeName: (name: string) => void;
   submitName: () => Promise<void>;
   submitRemoval: (student: Student) => Promise<void>;
@@ -24,6 +25,10 @@ export function useStudentForm(studentId: string | undefined, onStored: () => vo
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const reportRemovalFailure = useFailureToast(
+    "removeStudent",
+    t("settings.studentEditor.removeFailed"),
+  );
   const students = useAppSelector(selectStudents);
   const [student] = useState(() => students.find(({ id }) => id === studentId));
   const [name, setName] = useState(student?.name ?? "");
@@ -38,8 +43,9 @@ export function useStudentForm(studentId: string | undefined, onStored: () => vo
   function validateName(): string | null {
     const otherStudents = students.filter(({ id }) => id !== studentId);
     if (normalizedName === "") return t("settings.studentEditor.errors.blankName");
-    if (findStudentByName(otherStudents, name))
+    if (findStudentByName(otherStudents, name)) {
       return t("settings.studentEditor.errors.duplicateName");
+    }
     return null;
   }
 
@@ -70,11 +76,10 @@ export function useStudentForm(studentId: string | undefined, onStored: () => vo
       await dispatch(removeStudent(id));
       onStored();
     } catch (removalError) {
-      logError("removeStudent", removalError);
-      showToast({ message: t("settings.studentEditor.removeFailed"), tone: "error" });
+      reportRemovalFailure(removalError);
     }
   }
 
-  const isDirty = normalizedName !== (student?.name ?? "");
-  return { student, name, error, isDirty, changeName, submitName, submitRemoval };
+  const hasChanges = normalizedName !== (student?.name ?? "");
+  return { student, name, error, hasChanges, changeName, submitName, submitRemoval };
 }

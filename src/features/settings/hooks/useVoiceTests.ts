@@ -5,6 +5,7 @@ import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import type { VoiceOffReason } from "@/domain/listening";
 import { logError } from "@/lib/logError";
 import { useServices } from "@/store/hooks";
+import { useLifecycleListener } from "@/store/useLifecycleListener";
 
 export type VoiceTestName = "micTest" | "phraseTest";
 
@@ -43,13 +44,7 @@ export function useVoiceTests(): VoiceTests {
   );
 
   useFocusEffect(useCallback(() => stopTest, [stopTest]));
-  useEffect(
-    () =>
-      device.subscribeToLifecycle((lifecycleState) => {
-        if (lifecycleState === "background") stopTest();
-      }),
-    [device, stopTest],
-  );
+  useLifecycleListener("background", stopTest);
 
   // The user runs a test from across the room, without touching the screen.
   useEffect(

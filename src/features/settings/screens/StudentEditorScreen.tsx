@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardSheet } from "@/components/ui/DiscardSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useSheet } from "@/components/ui/useSheet";
@@ -22,8 +23,8 @@ export function StudentEditorScreen({
   const [confirmation, setConfirmation] = useState<"remove" | "discard" | null>(null);
   const { student } = form;
 
-  function requestDismissal(): void {
-    if (form.isDirty) setConfirmation("discard");
+  function handleCancel(): void {
+    if (form.hasChanges) setConfirmation("discard");
     else sheet.close();
   }
 
@@ -38,7 +39,7 @@ export function StudentEditorScreen({
   );
   const footer = (
     <ButtonRow>
-      <Button label={t("common.cancel")} variant="outline" onPress={requestDismissal} />
+      <Button label={t("common.cancel")} variant="outline" onPress={handleCancel} />
       <Button label={t("common.save")} onPress={() => void form.submitName()} />
     </ButtonRow>
   );
@@ -50,7 +51,7 @@ export function StudentEditorScreen({
         title={t(student ? "settings.studentEditor.editTitle" : "settings.studentEditor.addTitle")}
         headerAction={removeButton}
         footer={footer}
-        onDismissRequest={requestDismissal}
+        onDismissRequest={handleCancel}
       >
         <TextField
           label={t("settings.studentEditor.name")}
@@ -78,13 +79,10 @@ export function StudentEditorScreen({
         />
       )}
       {confirmation === "discard" && (
-        <ConfirmSheet
+        <DiscardSheet
           title={t("settings.studentEditor.discardTitle")}
           message={t("settings.studentEditor.discardMessage")}
-          confirmLabel={t("settings.studentEditor.discard")}
-          cancelLabel={t("settings.studentEditor.keepEditing")}
-          isDestructive
-          onConfirm={sheet.close}
+          onDiscard={sheet.close}
           onClosed={() => setConfirmation(null)}
         />
       )}

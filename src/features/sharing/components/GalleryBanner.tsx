@@ -26,7 +26,7 @@ export function GalleryBanner({ output, initialOutcome }: GalleryBannerProps): R
   }
 
   if (status === "saved") return <Banner tone="success" message={message} />;
-  if (status === "saving") return <Banner tone="info" message={message} />;
+  if (status === "saving") return <Banner message={message} />;
   return (
     <Banner
       tone="warning"

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "@/components/ui/ToastProvider";
-import { logError } from "@/lib/logError";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { ExportOutput } from "@/store/exports/runExport";
 import { useServices } from "@/store/hooks";
 
@@ -9,12 +8,9 @@ import { useServices } from "@/store/hooks";
 export function useShareOutput(): (output: ExportOutput) => void {
   const { t } = useTranslation();
   const { fileStorage, sharing } = useServices();
-  const showToast = useToast();
+  const reportFailure = useFailureToast("shareFile", t("sharing.done.shareFailed"));
 
   return ({ outputPath, fileType }) => {
-    sharing.shareFile(fileStorage.getCacheUri(outputPath), fileType).catch((error: unknown) => {
-      logError("shareFile", error);
-      showToast({ message: t("sharing.done.shareFailed"), tone: "error" });
-    });
+    sharing.shareFile(fileStorage.getCacheUri(outputPath), fileType).catch(reportFailure);
   };
 }
