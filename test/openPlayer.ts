@@ -2,10 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import type { Marker } from "@/domain/marker";
 
-import type { FakeServices } from "./fakes/fakeServices";
 import { configureVideoMock } from "./mocks/expoVideo";
 import { advanceTime, pressButton, renderApp } from "./renderApp";
-import type { Seed } from "./seed";
+import type { LaunchOptions, VideoSeed } from "./seed";
 
 export const PLAYER_VIDEO_ID = "video";
 
@@ -15,10 +14,7 @@ const DEFAULT_MARKERS: Partial<Marker>[] = [
   { timeMs: 30_000, note: "spot the corner" },
 ];
 
-type PlayerSeed = Omit<Seed, "videos"> & {
-  video?: NonNullable<Seed["videos"]>[number];
-  services?: FakeServices;
-};
+type PlayerSeed = Omit<LaunchOptions, "videos"> & { video?: VideoSeed };
 
 /** Opens the only video from the Library, and waits until its screen has loaded. */
 export async function openVideoFromLibrary() {

@@ -1,11 +1,11 @@
 import { act } from "@testing-library/react-native";
 
 import { pressButton, renderApp } from "./renderApp";
-
-type AppOptions = Parameters<typeof renderApp>[0];
+import type { LaunchOptions } from "./seed";
+import { listStoredMarkers } from "./support/storedData";
 
 /** Renders the app and goes from the Library to the Recorder. */
-export async function openRecorder(options: AppOptions = {}) {
+export async function openRecorder(options: LaunchOptions = {}) {
   const app = await renderApp(options);
   await pressButton("Record");
 
@@ -13,16 +13,11 @@ export async function openRecorder(options: AppOptions = {}) {
     ...app,
     ...app.services,
     speak: (utterance: string) => act(() => app.services.speechEngine.speak(utterance)),
-    /** Returns the markers of all saved videos. */
-    getSavedMarkers: async () => {
-      const videos = await app.database.videos.listPage(null, 10);
-      const lists = await Promise.all(videos.map(({ id }) => app.database.markers.listByVideo(id)));
-      return lists.flat();
-    },
+    getSavedMarkers: () => listStoredMarkers(app.database),
   };
 }
 
-export async function startRecording(options: AppOptions = {}) {
+export async function startRecording(options: LaunchOptions = {}) {
   const app = await openRecorder(options);
   await pressButton("Start recording");
   return app;

@@ -2,11 +2,10 @@ import { createRecorderSession } from "@/store/recorder/recorderSession";
 import { selectRecording } from "@/store/recorder/recorderSlice";
 
 import { createTestStore } from "./createTestStore";
-
-type StoreOptions = Parameters<typeof createTestStore>[0];
+import type { LaunchOptions } from "./seed";
 
 /** Opens a session as the Recorder screen does, with fake timers and a camera that is ready. */
-export async function openRecorderSession(options: StoreOptions = {}) {
+export async function openRecorderSession(options: LaunchOptions = {}) {
   const testStore = await createTestStore(options);
   jest.useFakeTimers({ now: Date.now() });
   const session = testStore.store.dispatch(createRecorderSession());
@@ -18,7 +17,7 @@ export async function openRecorderSession(options: StoreOptions = {}) {
 }
 
 /** Opens a session and starts a recording. Its getters read the database, not the store. */
-export async function startTestRecording(options: StoreOptions = {}) {
+export async function startTestRecording(options: LaunchOptions = {}) {
   const recorder = await openRecorderSession(options);
   const { database, session, store } = recorder;
   session.startRecording("Tuesday class, 18:00");

@@ -4,6 +4,7 @@ import type { Database } from "@/database/database";
 
 import type { FakeServices } from "./fakes/fakeServices";
 import { advanceTime, renderApp } from "./renderApp";
+import { listStoredVideos } from "./support/storedData";
 
 export async function deliverFile(services: FakeServices, bytes: Uint8Array) {
   const uri = await act(() => services.incomingFiles.deliverFile(bytes));
@@ -32,7 +33,7 @@ export function suspendNextChecksum({ fileStorage }: FakeServices) {
 }
 
 export async function listReceivedTitles(database: Database) {
-  const videos = await database.videos.listPage(null, 10);
+  const videos = await listStoredVideos(database);
   return videos
     .filter(({ origin }) => origin === "received")
     .map(({ title }) => title)

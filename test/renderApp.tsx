@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { App } from "@/app/App";
 
 import { createFakeServices, type FakeServices } from "./fakes/fakeServices";
-import { type Seed, seedLibrary } from "./seed";
+import { type LaunchOptions, seedLibrary } from "./seed";
 
 const SHEET_CLOSE_DURATION_MS = 400;
 
@@ -30,7 +30,7 @@ async function launchApp(services: FakeServices) {
 }
 
 /** Renders the whole app over fake services, with fake timers. */
-export async function renderApp(options: Seed & { services?: FakeServices } = {}) {
+export async function renderApp(options: LaunchOptions = {}) {
   const services = options.services ?? (await createFakeServices());
   const { database, videos } = await seedLibrary(services, options);
   jest.useFakeTimers({ now: Date.now() });

@@ -8,7 +8,7 @@ import type { FakeServices } from "./fakes/fakeServices";
 import { createMarker, createVideo } from "./fixtures/models";
 import { createVideoFile } from "./fixtures/videoFile";
 
-type VideoSeed = Partial<Video> & {
+export type VideoSeed = Partial<Video> & {
   markers?: Partial<Marker>[];
   /** Where the video's file exists. The default is `app`. */
   location?: "app" | "gallery" | "none";
@@ -20,6 +20,9 @@ export type Seed = {
   students?: string[];
   settings?: Partial<Settings>;
 };
+
+/** Passing the `services` of an earlier launch simulates a relaunch. */
+export type LaunchOptions = Seed & { services?: FakeServices };
 
 /** Stores `seed` as an earlier launch would have, and returns the videos with their markers. */
 export async function seedLibrary(services: FakeServices, seed: Seed) {

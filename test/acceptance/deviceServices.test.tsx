@@ -116,12 +116,17 @@ describe("recording", () => {
   });
 
   describeOn("ios", () => {
-    it("records in the shared audio category and then restores playback", async () => {
+    it("records in the shared audio category", async () => {
       await recordClass();
 
       expect(cameraHardware.recordings).toMatchObject([
         { iosAudioCategory: { category: "playAndRecord", mode: "videoRecording" } },
       ]);
+    });
+
+    it("restores the playback audio category afterwards", async () => {
+      await recordClass();
+
       expect(system.iosAudioCategory).toMatchObject({
         category: "playback",
         mode: "moviePlayback",

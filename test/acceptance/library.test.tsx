@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createVideoFile } from "../fixtures/videoFile";
 import { pressButton, renderApp } from "../renderApp";
+import { listStoredMarkers, listStoredVideos } from "../support/storedData";
 import { scrubTimeline } from "../timeline";
 
 describe("acceptance check 1: empty start", () => {
@@ -24,9 +25,11 @@ describe("acceptance check 8: import and annotate", () => {
     await scrubTimeline(45_000);
     await pressButton("Add marker");
 
-    const videos = await database.videos.listPage(null, 10);
-    const markerLists = await Promise.all(videos.map(({ id }) => database.markers.listByVideo(id)));
-    expect(videos).toMatchObject([{ origin: "imported", durationMs: 60_000 }]);
-    expect(markerLists.flat()).toMatchObject([{ timeMs: 45_000, source: "playback" }]);
+    expect(await listStoredVideos(database)).toMatchObject([
+      { origin: "imported", durationMs: 60_000 },
+    ]);
+    expect(await listStoredMarkers(database)).toMatchObject([
+      { timeMs: 45_000, source: "playback" },
+    ]);
   });
 });

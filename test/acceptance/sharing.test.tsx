@@ -10,6 +10,7 @@ import { loadTestGraphics } from "../fakes/graphics";
 import { RED_LINE } from "../fixtures/exportMarkers";
 import { openPlayer } from "../openPlayer";
 import { pressButton, pressSheetButton, renderApp } from "../renderApp";
+import { listStoredMarkers, listStoredVideos } from "../support/storedData";
 
 const MARKERS = [
   { timeMs: 10_000, note: "left arm late on turn", drawing: RED_LINE, studentIds: ["Maya"] },
@@ -100,7 +101,7 @@ describe("acceptance check 10: burn-in export", () => {
     } = await openPlayer(SEED);
     const readOriginal = async () => ({
       bytes: [...fileStorage.getBytes(fileStorage.getDocumentUri("videos/video/video.mp4"))],
-      rows: await database.videos.listPage(null, 10),
+      rows: await listStoredVideos(database),
     });
     const original = await readOriginal();
 
@@ -113,9 +114,8 @@ describe("acceptance check 10: burn-in export", () => {
 describe("acceptance check 11: package round trip", () => {
   async function listPortableMarkers(database: Database) {
     const students = await database.students.listAll();
-    const videos = await database.videos.listPage(null, 10);
-    const markerLists = await Promise.all(videos.map(({ id }) => database.markers.listByVideo(id)));
-    return markerLists.flat().map(({ timeMs, note, drawing, studentIds }) => ({
+    const markers = await listStoredMarkers(database);
+    return markers.map(({ timeMs, note, drawing, studentIds }) => ({
       timeMs,
       note,
       drawing,

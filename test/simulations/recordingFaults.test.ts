@@ -9,6 +9,7 @@ import { createFakeServices, type FakeServices } from "../fakes/fakeServices";
 import { createVideoFile } from "../fixtures/videoFile";
 import { openRecorderSession } from "../openRecorderSession";
 import { silenceWarnings } from "../silenceWarnings";
+import { listStoredVideos } from "../support/storedData";
 import { createFaultInjector, type Fault } from "./faultInjector";
 
 const RECORDING_DURATION_MS = 10_000;
@@ -47,7 +48,7 @@ async function relaunchApp(services: FakeServices) {
 
   const files = [];
   const markers = [];
-  for (const video of await database.videos.listPage(null, 10)) {
+  for (const video of await listStoredVideos(database)) {
     if (video.status !== "ready") continue;
     files.push(services.fileStorage.getBytes(await getReadableUri(video, services)));
     markers.push(...(await database.markers.listByVideo(video.id)));

@@ -5,6 +5,7 @@ import {
   createNumberedMarkers,
   formatMarkerName,
 } from "@test/fixtures/exportMarkers";
+import { createMarkersAtTimes } from "@test/fixtures/models";
 
 import { buildCaptions } from "../captions";
 import { getNoteLines } from "../noteText";
@@ -12,7 +13,7 @@ import { getNoteLines } from "../noteText";
 const OPTIONS = { durationMs: 60_000, formatMarkerName };
 
 function getIntervals(timesMs: number[], leadInMs = 0) {
-  const markers = createNumberedMarkers(timesMs.map((timeMs) => ({ timeMs })));
+  const markers = createMarkersAtTimes(timesMs);
   return buildCaptions(markers, { ...OPTIONS, leadInMs }).map(
     ({ startMs, endMs }) => `${startMs}-${endMs}`,
   );

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
-import { createMarker } from "@test/fixtures/models";
+import { RED_LINE } from "@test/fixtures/exportMarkers";
+import { createMarker, createMarkersAtTimes } from "@test/fixtures/models";
 
-import type { Drawing } from "../drawing";
-import { type NumberedMarker, numberMarkers } from "../marker";
+import type { NumberedMarker } from "../marker";
 import {
   findCurrentMarker,
   findMarkerWithVisibleDrawing,
@@ -16,10 +16,6 @@ import {
 } from "../markerNavigation";
 
 const DURATION_MS = 60_000;
-
-function createMarkers(timesMs: number[]): NumberedMarker[] {
-  return numberMarkers(timesMs.map((timeMs) => createMarker({ timeMs })));
-}
 
 function createPlayhead(positionMs: number): Playhead {
   return { positionMs, jump: null, loop: null };
@@ -106,7 +102,7 @@ describe("stepping through any markers with any lead-in", () => {
     fc.integer({ min: 1000, max: 1010 }),
   );
   const scenario = fc.record({
-    markerList: fc.array(timeMs, { maxLength: 40 }).map(createMarkers),
+    markerList: fc.array(timeMs, { maxLength: 40 }).map(createMarkersAtTimes),
     leadInMs: fc.integer({ min: 0, max: 10 }).map((leadInSec) => leadInSec * 1000),
     seekOffsetMs: fc.integer({ min: -50, max: 500 }),
   });
@@ -151,17 +147,7 @@ describe("getMarkerRange", () => {
 });
 
 describe("findMarkerWithVisibleDrawing", () => {
-  const drawing: Drawing = [
-    {
-      tool: "line",
-      color: "red",
-      points: [
-        { x: 0, y: 0 },
-        { x: 1, y: 1 },
-      ],
-    },
-  ];
-  const drawnMarker = { ...first, drawing };
+  const drawnMarker = { ...first, drawing: RED_LINE };
 
   it.each([
     { positionMs: 9949, isPlaying: false, isVisible: false },

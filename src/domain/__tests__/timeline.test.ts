@@ -1,13 +1,8 @@
-import { createMarker } from "@test/fixtures/models";
+import { createMarkersAtTimes } from "@test/fixtures/models";
 
-import { type NumberedMarker, numberMarkers } from "../marker";
 import { convertTimeToX, convertXToTimeMs, findTappedMarker, getTickPositions } from "../timeline";
 
 const scale = { width: 360, durationMs: 360_000 };
-
-function createMarkers(timesMs: number[]): NumberedMarker[] {
-  return numberMarkers(timesMs.map((timeMs) => createMarker({ timeMs })));
-}
 
 describe("convertTimeToX", () => {
   it("puts a time past the end at the end of the track", () => {
@@ -31,20 +26,20 @@ describe("convertXToTimeMs", () => {
 
 describe("getTickPositions", () => {
   it("draws overlapping ticks once", () => {
-    expect(getTickPositions(createMarkers([90_000, 90_000, 93_000, 180_000]), scale)).toEqual([
-      90, 180,
-    ]);
+    expect(
+      getTickPositions(createMarkersAtTimes([90_000, 90_000, 93_000, 180_000]), scale),
+    ).toEqual([90, 180]);
   });
 
   it("keeps the ticks of 600 markers over 90 minutes apart", () => {
-    const markers = createMarkers(Array.from({ length: 600 }, (_, index) => index * 9000));
+    const markers = createMarkersAtTimes(Array.from({ length: 600 }, (_, index) => index * 9000));
 
     expect(getTickPositions(markers, { width: 360, durationMs: 5_400_000 })).toHaveLength(67);
   });
 });
 
 describe("findTappedMarker", () => {
-  const markers = createMarkers([90_000, 91_000, 180_000]);
+  const markers = createMarkersAtTimes([90_000, 91_000, 180_000]);
 
   it.each([
     { x: 68, markerNumber: 1 },

@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { createNumberedWords } from "@test/fixtures/text";
+
 import { joinSpokenWords } from "../spokenWord";
 import {
   applySpeechResult,
@@ -29,10 +31,6 @@ function getText(transcript: Transcript) {
 
 function getPositions(transcript: Transcript) {
   return getHeardWords(transcript).map(({ position }) => position);
-}
-
-function createText(wordCount: number) {
-  return Array.from({ length: wordCount }, (_, index) => `word${index}`).join(" ");
 }
 
 describe("applySpeechResult", () => {
@@ -67,7 +65,7 @@ describe("applySpeechResult", () => {
   });
 
   it("rereads only the last words of a 90-minute transcript", () => {
-    const text = createText(13_500);
+    const text = createNumberedWords(13_500);
 
     const { skippedLength } = applyPartialResults([text]);
 
@@ -75,7 +73,7 @@ describe("applySpeechResult", () => {
   });
 
   it.each(["OK", "All right then,"])("adds no word when its skipped text becomes %j", (prefix) => {
-    const text = createText(300);
+    const text = createNumberedWords(300);
 
     const transcript = applyPartialResults([`alright ${text}`, `${prefix} ${text}`]);
 

@@ -1,26 +1,19 @@
 import fc from "fast-check";
 
 import type { ReadableFile } from "@/services/fileStorage";
+import { openBytes } from "@test/fakes/fakeFileStorage";
 import { createVideoFile } from "@test/fixtures/videoFile";
 
 import { readVideoMetadata, type VideoFileMetadata } from "../videoMetadata";
 
 const FILE_TYPE_BOX_SIZE_BYTES = 20;
 
-function createReadableFile(bytes: Uint8Array): ReadableFile {
-  return {
-    sizeBytes: bytes.length,
-    read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
-    close: jest.fn(() => Promise.resolve()),
-  };
-}
-
 function readFileMetadata(file: ReadableFile): Promise<VideoFileMetadata> {
   return readVideoMetadata({ openForReading: () => Promise.resolve(file) }, "file:///class.mp4");
 }
 
 function readMetadata(bytes: Uint8Array): Promise<VideoFileMetadata> {
-  return readFileMetadata(createReadableFile(bytes));
+  return readFileMetadata(openBytes(bytes));
 }
 
 function findBoxOffset(bytes: Uint8Array, type: string): number {
@@ -33,8 +26,8 @@ function createSparseFile(mediaSizeBytes: number): ReadableFile {
   const header = Buffer.from(video.subarray(0, FILE_TYPE_BOX_SIZE_BYTES + 16));
   header.writeUInt32BE(1, FILE_TYPE_BOX_SIZE_BYTES);
   header.writeBigUInt64BE(BigInt(mediaSizeBytes), FILE_TYPE_BOX_SIZE_BYTES + 8);
-  const headerFile = createReadableFile(header);
-  const indexFile = createReadableFile(video.subarray(findBoxOffset(video, "moov")));
+  const headerFile = openBytes(header);
+  const indexFile = openBytes(video.subarray(findBoxOffset(video, "moov")));
   const indexOffset = FILE_TYPE_BOX_SIZE_BYTES + mediaSizeBytes;
   return {
     ...headerFile,
@@ -198,16 +191,17 @@ describe("readVideoMetadata", () => {
     const bytes = Buffer.from(createVideoFile({ durationMs: 1000 }));
     const movieOffset = findBoxOffset(bytes, "moov");
     bytes.writeUInt32BE(1e9, movieOffset);
-    const file = { ...createReadableFile(bytes), sizeBytes: movieOffset + 1e9 };
+    const file = { ...openBytes(bytes), sizeBytes: movieOffset + 1e9 };
 
     await expect(readFileMetadata(file)).rejects.toThrow(/indexSizeBytes \d+ exceeds/);
   });
 
   it("closes the file after a failure", async () => {
-    const file = createReadableFile(new Uint8Array(0));
+    const file = openBytes(new Uint8Array(0));
+    const close = jest.spyOn(file, "close");
 
     await expect(readFileMetadata(file)).rejects.toThrow();
 
-    expect(file.close).toHaveBeenCalledTimes(1);
+    expect(close).toHaveBeenCalledTimes(1);
   });
 });

@@ -8,6 +8,7 @@ import {
 } from "@test/fakes/fakeFileStorage";
 import { createMarker } from "@test/fixtures/models";
 import { createVideoFile } from "@test/fixtures/videoFile";
+import { abortAtProgress } from "@test/support/abortAtProgress";
 
 import type { MarkersFileSource } from "../markersFile";
 import { writePackage } from "../writePackage";
@@ -105,12 +106,9 @@ describe("writePackage", () => {
   });
 
   it.each([0.2, 0.5, 1])("leaves no file when cancelled at progress %p", async (abortProgress) => {
-    const controller = new AbortController();
-    const onProgress = (progress: number) => {
-      if (progress >= abortProgress) controller.abort();
-    };
+    const options = abortAtProgress(abortProgress);
 
-    await expect(writeOutput({}, { signal: controller.signal, onProgress })).rejects.toMatchObject({
+    await expect(writeOutput({}, options)).rejects.toMatchObject({
       code: "cancelled",
     });
     expect(fileStorage.listAppFiles()).toEqual([]);

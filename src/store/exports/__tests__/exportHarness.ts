@@ -2,7 +2,7 @@ import type { ExportKind } from "@/domain/exportJob";
 import type { ExportRequest, MarkerSelection } from "@/domain/exportRequest";
 import { createTestStore } from "@test/createTestStore";
 import { formatMarkerName, RED_LINE } from "@test/fixtures/exportMarkers";
-import type { Seed } from "@test/seed";
+import type { VideoSeed } from "@test/seed";
 
 import { loadMarkers } from "../../markers/markerThunks";
 import { loadVideo } from "../../videos/videoThunks";
@@ -35,7 +35,7 @@ export function createRequest(kind: ExportKind, selection: MarkerSelection = {})
 }
 
 /** Returns a store with one loaded video that has markers for Maya, Jonah and both. */
-export async function createExportHarness(videoFields: NonNullable<Seed["videos"]>[number] = {}) {
+export async function createExportHarness(videoFields: VideoSeed = {}) {
   const { store, services, database } = await createTestStore({
     students: ["Maya", "Jonah"],
     videos: [{ id: VIDEO_ID, width: 320, height: 180, markers: MARKERS, ...videoFields }],

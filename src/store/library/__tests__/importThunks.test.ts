@@ -2,6 +2,7 @@ import { ServiceError } from "@/services/ServiceError";
 import { createTestStore } from "@test/createTestStore";
 import { createPickedFile } from "@test/fixtures/pickedFile";
 import { silenceWarnings } from "@test/silenceWarnings";
+import { listStoredVideos } from "@test/support/storedData";
 
 import { importVideo } from "../importThunks";
 
@@ -68,7 +69,7 @@ describe("importVideo", () => {
 
     await expect(store.dispatch(importVideo(file, DEFAULT_TITLE))).rejects.toBe(error);
 
-    expect(await database.videos.listPage(null, 1)).toEqual([]);
+    expect(await listStoredVideos(database)).toEqual([]);
     expect(services.fileStorage.listAppFiles()).toEqual([]);
   });
 
@@ -82,7 +83,7 @@ describe("importVideo", () => {
     const result = store.dispatch(importVideo(file, DEFAULT_TITLE, controller.signal));
 
     await expect(result).rejects.toMatchObject({ code: "cancelled" });
-    expect(await database.videos.listPage(null, 1)).toEqual([]);
+    expect(await listStoredVideos(database)).toEqual([]);
     expect(services.fileStorage.listAppFiles()).toEqual([]);
   });
 

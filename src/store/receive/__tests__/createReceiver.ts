@@ -1,4 +1,6 @@
 import { createTestStore } from "@test/createTestStore";
+import type { LaunchOptions } from "@test/seed";
+import { listStoredVideos } from "@test/support/storedData";
 
 import { selectVideo } from "../../videos/videosSlice";
 import { type IncomingFile, type ReceiveOptions, receivePackage } from "../receivePackage";
@@ -6,7 +8,7 @@ import { type IncomingFile, type ReceiveOptions, receivePackage } from "../recei
 export const INCOMING_URI = "content://messenger/attachments/1";
 
 /** Returns a test store with functions that import packages into it. */
-export async function createReceiver(options?: Parameters<typeof createTestStore>[0]) {
+export async function createReceiver(options?: LaunchOptions) {
   const { store, services, database } = await createTestStore(options);
 
   function receiveFile(file: IncomingFile, receiveOptions: Partial<ReceiveOptions> = {}) {
@@ -23,7 +25,7 @@ export async function createReceiver(options?: Parameters<typeof createTestStore
   /** Lists every video row, student row and app file. */
   async function listStoredItems() {
     return [
-      ...(await database.videos.listPage(null, 10)),
+      ...(await listStoredVideos(database)),
       ...(await database.students.listAll()),
       ...services.fileStorage.listAppFiles(),
     ];

@@ -1,5 +1,6 @@
 import { createPackage, PACKAGE_VIDEO } from "@test/fixtures/packageFile";
 import { createVideoFile } from "@test/fixtures/videoFile";
+import { abortAtProgress } from "@test/support/abortAtProgress";
 
 import { cleanUpExtractedVideos } from "../importPackage";
 import { createReceiver } from "./createReceiver";
@@ -24,11 +25,7 @@ describe("a failed import leaves no row or file", () => {
 
   it.each([0, 0.4, 0.8, 1])("when cancelled at progress %p", async (abortProgress) => {
     const { receiveBytes, listStoredItems } = await createReceiver();
-    const controller = new AbortController();
-    const onProgress = (progress: number) => {
-      if (progress >= abortProgress) controller.abort();
-    };
-    const options = { signal: controller.signal, onProgress };
+    const options = abortAtProgress(abortProgress);
 
     await expect(receiveBytes(await createTaggedPackage(), options)).rejects.toMatchObject({
       code: "cancelled",
@@ -91,9 +88,11 @@ describe("a failed import leaves no row or file", () => {
     const { receiveBytes, listStoredItems, services, store } = await createReceiver();
     const packageBytes = await createTaggedPackage(PACKAGE_VIDEO);
     await new Promise<void>((resolve) => {
-      jest
-        .spyOn(services.fileStorage, "computeCrc32")
-        .mockImplementation(() => new Promise(() => resolve()));
+      jest.spyOn(services.fileStorage, "computeCrc32").mockImplementation(() => {
+        resolve();
+        // The import never continues, as after a crash.
+        return new Promise(() => undefined);
+      });
       void receiveBytes(packageBytes);
     });
     expect(await listStoredItems()).toHaveLength(1);

@@ -30,16 +30,21 @@ describe("the received video", () => {
     expect(video).toMatchObject({ deletedDictations: SENDER_VIDEO.deletedDictations });
   });
 
-  it("takes its title from markers.json and its metadata from the file", async () => {
+  it("is stored under the title in markers.json", async () => {
+    const { receiveBytes } = await createReceiver();
+
+    const { video } = await receiveBytes(await createPackage());
+
+    expect(video).toMatchObject({ title: "Tuesday jazz", origin: "received", status: "ready" });
+  });
+
+  it("takes its metadata from the file", async () => {
     const { receiveBytes } = await createReceiver();
     const videoBytes = createVideoFile({ durationMs: 200_000, rotationDegrees: 90, frameRate: 60 });
 
     const { video } = await receiveBytes(await createPackage({}, videoBytes));
 
     expect(video).toMatchObject({
-      title: "Tuesday jazz",
-      origin: "received",
-      status: "ready",
       durationMs: 200_000,
       width: 1080,
       height: 1920,

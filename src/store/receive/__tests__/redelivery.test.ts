@@ -1,4 +1,5 @@
 import { createPackage } from "@test/fixtures/packageFile";
+import { listStoredVideos } from "@test/support/storedData";
 
 import { deleteVideo } from "../../videos/videoThunks";
 import { releaseIncomingFile } from "../receivePackage";
@@ -70,6 +71,6 @@ describe("picking a file that was already imported", () => {
 
     await receiveFile({ uri: INCOMING_URI });
 
-    expect(await database.videos.listPage(null, 10)).toHaveLength(2);
+    expect(await listStoredVideos(database)).toHaveLength(2);
   });
 });

@@ -1,13 +1,11 @@
 import { editMarker } from "@/store/markers/markerThunks";
 import { RESULT_PATTERNS } from "@test/fakes/scriptedSpeechEngine";
+import { createNumberedWords } from "@test/fixtures/text";
 import { startTestRecording } from "@test/openRecorderSession";
-
-function createSpeech(wordCount: number) {
-  return Array.from({ length: wordCount }, (_, index) => `word${index}`).join(" ");
-}
+import type { LaunchOptions } from "@test/seed";
 
 describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
-  async function startRecording(options?: Parameters<typeof startTestRecording>[0]) {
+  async function startRecording(options?: LaunchOptions) {
     const recording = await startTestRecording(options);
     recording.speechEngine.options.resultPattern = resultPattern;
     await recording.speechEngine.speak("from the top");
@@ -127,7 +125,7 @@ describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
   it("counts speech that continues past the window as dictation, up to a silence", async () => {
     const { speechEngine, getMarkers } = await startRecording();
 
-    await speechEngine.speak(`clip note ${createSpeech(30)}`);
+    await speechEngine.speak(`clip note ${createNumberedWords(30)}`);
     await jest.advanceTimersByTimeAsync(1500);
     await speechEngine.speak("and again everyone");
 
@@ -137,7 +135,7 @@ describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
   it("counts at most 15 s of speech after the window as dictation", async () => {
     const { speechEngine, getMarkers } = await startRecording();
 
-    await speechEngine.speak(`clip note ${createSpeech(80)}`);
+    await speechEngine.speak(`clip note ${createNumberedWords(80)}`);
 
     expect(await getMarkers()).toMatchObject([{ dictation: { startMs: 10_000, endMs: 31_600 } }]);
   });
