@@ -3,10 +3,10 @@ import { buildVideo } from "@/domain/video";
 import { throwIfAborted } from "@/services/ServiceError";
 
 import type { AppThunk } from "../types";
+import { discardFailedImport } from "../videos/discardThunks";
 import { storeVideoFile } from "../videos/storeVideoFile";
 import { addVideo } from "../videos/videoThunks";
-import { getVideoDirectoryPath } from "../videos/videoUris";
-import { discardEntry, type PickedFile } from "./pickedFileThunks";
+import type { PickedFile } from "./pickedFileThunks";
 
 /** Adds `file` to the library and returns the video's id. A rejection leaves no row or file. */
 export function importVideo(
@@ -14,7 +14,7 @@ export function importVideo(
   defaultTitle: string,
   signal?: AbortSignal,
 ): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { services: { device, fileStorage } }) => {
+  return async (dispatch, _getState, { services: { device } }) => {
     const { uri, fileName, extension, metadata } = file;
     const id = device.createId();
     const title = getTitleFromFileName(fileName) ?? defaultTitle;
@@ -26,8 +26,7 @@ export function importVideo(
       );
       return id;
     } catch (error) {
-      await dispatch(discardEntry(uri));
-      await dispatch(discardEntry(fileStorage.getDocumentUri(getVideoDirectoryPath(id))));
+      await dispatch(discardFailedImport(id, uri));
       throw error;
     }
   };

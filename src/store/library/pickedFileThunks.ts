@@ -1,5 +1,4 @@
 import { DEFAULT_FRAME_RATE, type VideoMetadata } from "@/domain/video";
-import { logError } from "@/lib/logError";
 import { VideoFileError } from "@/media/VideoFileError";
 import { readVideoMetadata } from "@/media/videoMetadata";
 import type { FileStorage } from "@/services/fileStorage";
@@ -7,6 +6,7 @@ import type { PickedVideo } from "@/services/gallery";
 import { throwIfAborted } from "@/services/ServiceError";
 
 import type { AppThunk } from "../types";
+import { discardEntry } from "../videos/discardThunks";
 
 /** The picker's copy of a gallery video. The receiver must store or discard it. */
 export type PickedFile = {
@@ -34,14 +34,6 @@ async function inspectPickedVideo(
     const metadata = { ...pickerMetadata, frameRate: DEFAULT_FRAME_RATE, sizeBytes };
     return { uri, fileName, extension, metadata };
   }
-}
-
-/** Deletes a file or directory that no video refers to. Never rejects. */
-export function discardEntry(uri: string): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { services }) =>
-    services.fileStorage
-      .deleteEntry(uri)
-      .catch((error: unknown) => logError("discardEntry", error));
 }
 
 /** Opens the gallery picker. Returns null if the user cancels; a rejection leaves no file. */

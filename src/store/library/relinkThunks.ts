@@ -2,11 +2,12 @@ import type { Video } from "@/domain/video";
 
 import { loadMarkers } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
+import { discardEntry } from "../videos/discardThunks";
 import { storeVideoFile } from "../videos/storeVideoFile";
 import { availabilityChecked } from "../videos/videoFilesSlice";
 import { loadVideo, updateVideo } from "../videos/videoThunks";
 import { getVideoDirectoryPath } from "../videos/videoUris";
-import { discardEntry, type PickedFile } from "./pickedFileThunks";
+import type { PickedFile } from "./pickedFileThunks";
 
 /** A relinked video is stored like an imported one: as the app's copy of a gallery original. */
 const RELINKED_FIELDS = {

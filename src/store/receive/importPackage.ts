@@ -5,12 +5,11 @@ import type { OpenedPackage } from "@/media/package/openPackage";
 import type { TaskOptions } from "@/services/common";
 import { throwIfAborted } from "@/services/ServiceError";
 
-import { discardEntry } from "../library/pickedFileThunks";
 import { selectStudents } from "../students/studentsSlice";
 import type { AppThunk } from "../types";
+import { discardEntry, discardFailedImport } from "../videos/discardThunks";
 import { storeVideoFile } from "../videos/storeVideoFile";
 import { addVideo } from "../videos/videoThunks";
-import { getVideoDirectoryPath } from "../videos/videoUris";
 import { buildReceivedMarkers, type Omissions } from "./receivedMarkers";
 
 const EXTRACTION_DIRECTORY = "extracted";
@@ -51,8 +50,7 @@ export function importPackage(
       await dispatch(addVideo(video, received.markers, received.newStudents));
       return { videoId: id, omissions: received.omissions };
     } catch (error) {
-      await dispatch(discardEntry(uri));
-      await dispatch(discardEntry(fileStorage.getDocumentUri(getVideoDirectoryPath(id))));
+      await dispatch(discardFailedImport(id, uri));
       throw error;
     } finally {
       allowScreenSleep();

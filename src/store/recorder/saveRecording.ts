@@ -1,11 +1,11 @@
 import { DEFAULT_FRAME_RATE, type StopReason, type Video } from "@/domain/video";
-import { logError } from "@/lib/logError";
 import { VideoFileError } from "@/media/VideoFileError";
 import { readVideoMetadata, type VideoFileMetadata } from "@/media/videoMetadata";
 import type { Services } from "@/services/services";
 
 import { loadMarkers } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
+import { discardEntry } from "../videos/discardThunks";
 import { findStoredVideoUri, storeVideoFile } from "../videos/storeVideoFile";
 import { updateVideo } from "../videos/videoThunks";
 
@@ -94,14 +94,10 @@ function commitMissingVideo({
  * is no playable file. The commit is the last write, so a failed or killed attempt can be repeated.
  */
 export function saveRecording(recording: EndedRecording): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, database }) => {
+  return async (dispatch, _getState, { database }) => {
     const file = await dispatch(findRecordedFile(recording));
-    if (file && !file.metadata) {
-      // An unplayable file can hold the space that the following writes need.
-      await services.fileStorage
-        .deleteEntry(file.uri)
-        .catch((error: unknown) => logError("deleteEntry", error));
-    }
+    // An unplayable file can hold the space that the following writes need.
+    if (file && !file.metadata) await dispatch(discardEntry(file.uri));
     await database.markers.resetCapturing(recording.video.id);
     await dispatch(
       file?.metadata

@@ -7,8 +7,9 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useSheet } from "@/components/ui/useSheet";
 import { hasDifferentDuration } from "@/domain/library";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { discardEntry, type PickedFile } from "@/store/library/pickedFileThunks";
+import type { PickedFile } from "@/store/library/pickedFileThunks";
 import { relinkVideo } from "@/store/library/relinkThunks";
+import { discardEntry } from "@/store/videos/discardThunks";
 import { selectVideo } from "@/store/videos/videosSlice";
 
 import { DurationWarning } from "../components/DurationWarning";
