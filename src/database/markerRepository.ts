@@ -76,7 +76,7 @@ export function createMarkerRepository(orm: Orm): MarkerRepository {
       return orm
         .select({ id: markers.id, videoId: markers.videoId, note: markers.note })
         .from(markers)
-        .where(sql`instr(${foldedNote}, ${term}) > 0`);
+        .where(sql`instr(${markers.foldedNote}, ${term}) > 0`);
     },
 
     async insert(marker) {
@@ -84,9 +84,10 @@ export function createMarkerRepository(orm: Orm): MarkerRepository {
     },
 
     async update(id, { studentIds, ...columns }) {
+      const foldedNote = columns.note === undefined ? undefined : foldText(columns.note);
       const updateRow = orm
         .update(markers)
-        .set({ ...columns, foldedNote: columns.note && foldText(columns.note) })
+        .set({ ...columns, foldedNote })
         .where(eq(markers.id, id));
       if (studentIds === undefined) {
         await updateRow;

@@ -1,16 +1,16 @@
 import type { TranscriptionState } from "./marker";
 import { MAX_PHRASE_SPAN_MS } from "./phraseDetection";
-import type { HeardWord } from "./transcript";
+import type { RecognizedWord } from "./transcript";
 
 /** Music is never silent, so silence is a time without new words. */
 const SILENCE_TIMEOUT_MS = 1500;
-/** Limits the speech after the window that counts as dictation, because class talk can be endless. */
+/** Limits the speech after the window that counts as dictation, because class speech can be endless. */
 const MAX_OVERRUN_MS = 15_000;
 
 type NoteContent = {
   firstPosition: number;
   windowEndMs: number;
-  words: readonly HeardWord[];
+  words: readonly RecognizedWord[];
   /** Whether the engine stopped listening at some time during the capture. */
   isInterrupted: boolean;
   /** The end of the speech that continued past the window. It is on the soundtrack only. */
@@ -26,7 +26,7 @@ export type NoteCapture = NoteContent &
 
 export type NoteCaptureEvent =
   /** `words` are all recent words that are not part of a wake phrase. */
-  | { type: "words"; words: readonly HeardWord[] }
+  | { type: "words"; words: readonly RecognizedWord[] }
   /** The time from `getNoteDeadlineMs` has been reached. */
   | { type: "deadline"; nowMs: number }
   /** The next note begins at `position`. */
@@ -48,7 +48,7 @@ export function createNoteCapture(firstPosition: number, windowEndMs: number): N
 export function getNoteDeadlineMs(capture: NoteCapture): number | null {
   switch (capture.phase) {
     case "capturing": {
-      const lastWordAtMs = capture.words.at(-1)?.heardAtMs ?? Infinity;
+      const lastWordAtMs = capture.words.at(-1)?.recognizedAtMs ?? Infinity;
       return Math.min(capture.windowEndMs, lastWordAtMs + SILENCE_TIMEOUT_MS);
     }
     case "revising":
@@ -67,19 +67,23 @@ export function getTranscriptionState(capture: NoteCapture): TranscriptionState 
 /** Returns null if nothing was said. The speech of a failed note can fill its whole window. */
 export function getSpeechEndMs(capture: NoteCapture): number | null {
   if (getTranscriptionState(capture) === "failed") return capture.windowEndMs;
-  return capture.overrunEndMs ?? capture.words.at(-1)?.heardAtMs ?? null;
+  return capture.overrunEndMs ?? capture.words.at(-1)?.recognizedAtMs ?? null;
 }
 
 /** Follows `laterWords` from the end of the note to the first silence. */
-function findOverrunEndMs(capture: NoteContent, laterWords: readonly HeardWord[]): number | null {
+function findOverrunEndMs(
+  capture: NoteContent,
+  laterWords: readonly RecognizedWord[],
+): number | null {
   const lastWord = capture.words.at(-1);
   if (!lastWord) return null;
 
   let overrunEndMs = capture.overrunEndMs;
-  for (const { heardAtMs } of laterWords) {
-    const pauseMs = heardAtMs - (overrunEndMs ?? lastWord.heardAtMs);
-    if (pauseMs >= SILENCE_TIMEOUT_MS || heardAtMs > capture.windowEndMs + MAX_OVERRUN_MS) break;
-    if (pauseMs > 0) overrunEndMs = heardAtMs;
+  for (const { recognizedAtMs } of laterWords) {
+    const pauseMs = recognizedAtMs - (overrunEndMs ?? lastWord.recognizedAtMs);
+    if (pauseMs >= SILENCE_TIMEOUT_MS || recognizedAtMs > capture.windowEndMs + MAX_OVERRUN_MS)
+      break;
+    if (pauseMs > 0) overrunEndMs = recognizedAtMs;
   }
   return overrunEndMs;
 }

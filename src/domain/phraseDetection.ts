@@ -1,4 +1,4 @@
-import type { HeardWord } from "./transcript";
+import type { RecognizedWord } from "./transcript";
 import { findWakePhrases } from "./wakePhrase";
 
 /** The typical time that it takes to say a wake phrase. */
@@ -17,17 +17,17 @@ export type PhraseDetection = {
   /** The argument for the next call. */
   latestPhrase: PhraseSpan | null;
   /** The words that are not part of a phrase. */
-  noteWords: HeardWord[];
+  noteWords: RecognizedWord[];
 };
 
-function findPhraseSpans(words: readonly HeardWord[], sensitivity: number): PhraseSpan[] {
+function findPhraseSpans(words: readonly RecognizedWord[], sensitivity: number): PhraseSpan[] {
   return findWakePhrases(words.map(({ key }) => key).join(" "))
     .filter(({ isExact }) => isExact || sensitivity > MAX_EXACT_ONLY_SENSITIVITY)
     .flatMap(({ wordIndex, wordCount }) => {
       const firstWord = words[wordIndex];
       const lastWord = words[wordIndex + wordCount - 1];
       if (!firstWord || !lastWord) return [];
-      if (lastWord.heardAtMs - firstWord.heardAtMs > MAX_PHRASE_SPAN_MS) return [];
+      if (lastWord.recognizedAtMs - firstWord.recognizedAtMs > MAX_PHRASE_SPAN_MS) return [];
       return [{ firstPosition: firstWord.position, lastPosition: lastWord.position }];
     });
 }
@@ -38,7 +38,7 @@ function containsPosition(span: PhraseSpan, position: number): boolean {
 
 /** Reports each spoken phrase once, however often results repeat or revise its words. */
 export function detectPhrases(
-  words: readonly HeardWord[],
+  words: readonly RecognizedWord[],
   previousPhrase: PhraseSpan | null,
   sensitivity: number,
 ): PhraseDetection {

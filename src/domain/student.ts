@@ -4,7 +4,7 @@ export const MAX_STUDENT_NAME_LENGTH = 40;
 
 export type Student = { id: string; name: string };
 
-export type StudentTag = { markerId: string; studentId: string };
+type StudentTag = { markerId: string; studentId: string };
 export type TagChanges = { addedTags: StudentTag[]; removedTags: StudentTag[] };
 
 /** `text` is folded and has no possessive ending; `separator` is what follows it. */

@@ -8,18 +8,18 @@ export const MAX_TRACKED_WORD_COUNT = 100;
 
 export type SpeechResult = { transcript: string; isFinal: boolean };
 
-/** A revision of a word inherits its `position` and `heardAtMs`. */
-export type HeardWord = SpokenWord & {
+/** A revision of a word inherits its `position` and `recognizedAtMs`. */
+export type RecognizedWord = SpokenWord & {
   /** Orders all words across utterances. Words that a revision inserts share a neighbor's value. */
   position: number;
-  heardAtMs: number;
+  recognizedAtMs: number;
 };
 
 /** The most recent words, as one sequence for every pattern in which engines deliver results. */
 export type Transcript = {
   /** Words of earlier utterances, which no result can revise. */
-  completedWords: readonly HeardWord[];
-  utteranceWords: readonly HeardWord[];
+  completedWords: readonly RecognizedWord[];
+  utteranceWords: readonly RecognizedWord[];
   /** The length of the engine's text that precedes `utteranceWords` and is never read again. */
   skippedLength: number;
   nextPosition: number;
@@ -34,14 +34,14 @@ export const EMPTY_TRANSCRIPT: Transcript = {
   changedAtMs: 0,
 };
 
-export function getHeardWords(transcript: Transcript): HeardWord[] {
+export function getRecognizedWords(transcript: Transcript): RecognizedWord[] {
   const { completedWords, utteranceWords } = transcript;
   return [...completedWords, ...utteranceWords].slice(-MAX_TRACKED_WORD_COUNT);
 }
 
 /** Makes the next result begin a new utterance. */
 export function completeUtterance(transcript: Transcript): Transcript {
-  const completedWords = getHeardWords(transcript);
+  const completedWords = getRecognizedWords(transcript);
   return { ...transcript, completedWords, utteranceWords: [], skippedLength: 0 };
 }
 
@@ -51,11 +51,11 @@ function getKeys(words: readonly SpokenWord[]): string[] {
 
 /** Returns the previous word that each of `words` repeats or revises; undefined for a new word. */
 function findOrigins(
-  previousWords: readonly HeardWord[],
+  previousWords: readonly RecognizedWord[],
   words: readonly SpokenWord[],
-): (HeardWord | undefined)[] {
+): (RecognizedWord | undefined)[] {
   const unchangedPairs = findCommonSubsequence(getKeys(previousWords), getKeys(words));
-  const origins: (HeardWord | undefined)[] = [];
+  const origins: (RecognizedWord | undefined)[] = [];
   let gapStartIndex = 0;
   for (const { previousIndex, nextIndex } of unchangedPairs) {
     const unchangedWord = previousWords[previousIndex];
@@ -75,16 +75,16 @@ function reviseUtterance(
   nowMs: number,
 ): Transcript {
   const origins = findOrigins(transcript.utteranceWords, words);
-  const heardWords = words.map((word, index) => ({
+  const recognizedWords = words.map((word, index) => ({
     ...word,
     position: origins[index]?.position ?? transcript.nextPosition + index - origins.length,
-    heardAtMs: origins[index]?.heardAtMs ?? nowMs,
+    recognizedAtMs: origins[index]?.recognizedAtMs ?? nowMs,
   }));
-  const firstTrackedWord = heardWords.at(-MAX_TRACKED_WORD_COUNT);
+  const firstTrackedWord = recognizedWords.at(-MAX_TRACKED_WORD_COUNT);
   const isRepetition = getKeys(words).join() === getKeys(transcript.utteranceWords).join();
   return {
     completedWords: transcript.completedWords,
-    utteranceWords: heardWords.slice(-MAX_TRACKED_WORD_COUNT),
+    utteranceWords: recognizedWords.slice(-MAX_TRACKED_WORD_COUNT),
     skippedLength: transcript.skippedLength + (firstTrackedWord?.characterIndex ?? 0),
     nextPosition: transcript.nextPosition + Math.max(0, words.length - origins.length),
     changedAtMs: isRepetition ? transcript.changedAtMs : nowMs,

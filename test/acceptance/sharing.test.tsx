@@ -132,8 +132,9 @@ describe("acceptance check 11: package round trip", () => {
     await screen.unmount();
 
     const services = await createFakeServices();
-    for (const { bytes } of sender.services.sharing.sharedFiles)
+    for (const { bytes } of sender.services.sharing.sharedFiles) {
       services.incomingFiles.setLaunchFile(bytes);
+    }
     const recipient = await renderApp({ services });
     await screen.findByRole("button", { name: "Play" });
     return recipient;

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { detectPhrases, type PhraseDetection } from "../phraseDetection";
 import { joinSpokenWords } from "../spokenWord";
-import { applySpeechResult, EMPTY_TRANSCRIPT, getHeardWords } from "../transcript";
+import { applySpeechResult, EMPTY_TRANSCRIPT, getRecognizedWords } from "../transcript";
 
 /** A text that ends with a period is a final result. */
 function detectInResults(texts: string[], { sensitivity = 5, intervalMs = 300 } = {}) {
@@ -12,7 +12,7 @@ function detectInResults(texts: string[], { sensitivity = 5, intervalMs = 300 } 
   for (const [index, text] of texts.entries()) {
     const result = { transcript: text.replace(/\.$/, ""), isFinal: text.endsWith(".") };
     transcript = applySpeechResult(transcript, result, index * intervalMs);
-    detection = detectPhrases(getHeardWords(transcript), detection.latestPhrase, sensitivity);
+    detection = detectPhrases(getRecognizedWords(transcript), detection.latestPhrase, sensitivity);
     phraseCount += detection.newPhrases.length;
   }
   return { phraseCount, noteText: joinSpokenWords(detection.noteWords) };

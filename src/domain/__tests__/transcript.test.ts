@@ -6,7 +6,7 @@ import { joinSpokenWords } from "../spokenWord";
 import {
   applySpeechResult,
   EMPTY_TRANSCRIPT,
-  getHeardWords,
+  getRecognizedWords,
   MAX_TRACKED_WORD_COUNT,
   type Transcript,
 } from "../transcript";
@@ -26,11 +26,11 @@ function applyPartialResults(texts: string[], initial = EMPTY_TRANSCRIPT) {
 }
 
 function getText(transcript: Transcript) {
-  return joinSpokenWords(getHeardWords(transcript));
+  return joinSpokenWords(getRecognizedWords(transcript));
 }
 
 function getPositions(transcript: Transcript) {
-  return getHeardWords(transcript).map(({ position }) => position);
+  return getRecognizedWords(transcript).map(({ position }) => position);
 }
 
 describe("applySpeechResult", () => {
@@ -58,10 +58,13 @@ describe("applySpeechResult", () => {
     expect(getPositions(transcript)).toEqual([0, 4, 5]);
   });
 
-  it("keeps the time at which a revised word was first heard", () => {
+  it("keeps the time at which a revised word was first recognized", () => {
     const transcript = applyPartialResults(["on", "on land", "on landing"]);
 
-    expect(getHeardWords(transcript).at(-1)).toMatchObject({ key: "landing", heardAtMs: 300 });
+    expect(getRecognizedWords(transcript).at(-1)).toMatchObject({
+      key: "landing",
+      recognizedAtMs: 300,
+    });
   });
 
   it("rereads only the last words of a 90-minute transcript", () => {

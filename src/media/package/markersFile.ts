@@ -45,11 +45,13 @@ export type PackageMarker = v.InferOutput<typeof markerSchema>;
 /** The content of markers.json, with a default for each absent key. */
 export type MarkersFile = v.InferOutput<typeof markersFileSchema>;
 
-export type MarkersFileSource = Pick<Video, "title" | "durationMs" | "width" | "height"> & {
+export type MarkersFileSource = Pick<
+  Video,
+  "title" | "durationMs" | "width" | "height" | "deletedDictations"
+> & {
   markers: readonly Marker[];
   /** Only the names of students who are tagged in `markers` are written. */
   students: readonly Student[];
-  deletedDictations?: Video["deletedDictations"];
 };
 
 function omitIfEmpty<Item>(items: Item[]): Item[] | undefined {
@@ -66,7 +68,7 @@ export function encodeMarkersFile(source: MarkersFileSource): Uint8Array {
     dictation: marker.dictation ?? undefined,
     drawing: omitIfEmpty(marker.drawing),
   }));
-  const deletedDictations = omitIfEmpty(source.deletedDictations ?? []);
+  const deletedDictations = omitIfEmpty(source.deletedDictations);
   const content = {
     format: FORMAT_VERSION,
     title,

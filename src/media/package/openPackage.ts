@@ -138,8 +138,9 @@ export async function openPackage(
   // markers.json is read first because a newer format can store its video under another name.
   const markersFile = markersEntry && (await readMarkersFile(markersEntry));
   if (!videoEntry) throw new PackageError("noVideo", `no entry is named ${VIDEO_ENTRY_NAME}`);
-  if (!markersEntry || !markersFile)
+  if (!markersEntry || !markersFile) {
     throw new PackageError("noMarkersFile", `no entry is named ${MARKERS_ENTRY_NAME}`);
+  }
 
   return {
     markersFile,

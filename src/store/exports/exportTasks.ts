@@ -37,8 +37,9 @@ type MediaUris = { sourceUri: string; getTemporaryUri: (fileName: string) => str
 
 function getMediaUris(video: Video, { fileStorage }: Services): MediaUris {
   const sourceUri = getPlaybackUri(video, fileStorage);
-  if (sourceUri === null)
+  if (sourceUri === null) {
     throw new ServiceError("sourceUnavailable", `video ${video.id} has no copy`);
+  }
   return { sourceUri, getTemporaryUri: (fileName) => getTemporaryUri(fileStorage, fileName) };
 }
 

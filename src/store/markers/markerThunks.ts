@@ -26,7 +26,7 @@ import {
 
 export type AddedMarker = { marker: NumberedMarker; isMerged: boolean };
 
-type Transcript = Pick<Marker, "note" | "transcriptionState" | "dictation">;
+type TranscribedNote = Pick<Marker, "note" | "transcriptionState" | "dictation">;
 
 function requireMarker(state: RootState, key: MarkerKey): NumberedMarker {
   const marker = selectMarker(state, key);
@@ -83,7 +83,7 @@ export function saveTranscript({
   transcriptionState,
   dictation,
   ...key
-}: MarkerKey & Transcript): AppThunk<Promise<void>> {
+}: MarkerKey & TranscribedNote): AppThunk<Promise<void>> {
   return (dispatch, getState, { enqueueChange }) =>
     enqueueChange(async () => {
       if (selectMarker(getState(), key)?.noteSource === "typed") {

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { MarkerChanges } from "@/database/markerRepository";
 import { type Marker, type NumberedMarker, numberMarkers } from "@/domain/marker";
 
-import { studentRemoved } from "../students/studentsSlice";
+import { studentDeleted } from "../students/studentsSlice";
 import { videoDeleted } from "../videos/videosSlice";
 
 export type MarkerKey = { videoId: string; markerId: string };
@@ -38,7 +38,7 @@ export const markersSlice = createSlice({
     builder.addCase(videoDeleted, (state, { payload: videoId }) => {
       state[videoId] = NO_MARKERS;
     });
-    builder.addCase(studentRemoved, (state, { payload: studentId }) => {
+    builder.addCase(studentDeleted, (state, { payload: studentId }) => {
       for (const marker of Object.values(state).flat()) {
         marker.studentIds = marker.studentIds.filter((id) => id !== studentId);
       }

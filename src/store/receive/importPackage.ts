@@ -10,7 +10,7 @@ import type { AppThunk } from "../types";
 import { discardEntry, discardFailedImport } from "../videos/discardThunks";
 import { storeVideoFile } from "../videos/storeVideoFile";
 import { addVideo } from "../videos/videoThunks";
-import { buildReceivedMarkers, type Omissions } from "./receivedMarkers";
+import { buildReceivedMarkers, type PackageOmissions } from "./receivedMarkers";
 
 const EXTRACTION_DIRECTORY = "extracted";
 
@@ -25,7 +25,7 @@ export function importPackage(
   { markersFile, extractVideo }: OpenedPackage,
   fullTitle: string,
   options: TaskOptions,
-): AppThunk<Promise<{ videoId: string; omissions: Omissions }>> {
+): AppThunk<Promise<{ videoId: string; omissions: PackageOmissions }>> {
   return async (dispatch, getState, { services: { device, fileStorage } }) => {
     const id = device.createId();
     const title = truncateCharacters(fullTitle, MAX_TITLE_LENGTH);

@@ -9,7 +9,7 @@ import type { AppThunk } from "../types";
 import { type Delivery, findDelivery, saveDelivery } from "./deliveryHistory";
 import { importPackage } from "./importPackage";
 import { type PackageSummary, summarizePackage } from "./packageSummary";
-import type { Omissions } from "./receivedMarkers";
+import type { PackageOmissions } from "./receivedMarkers";
 
 export type IncomingFile = {
   uri: string;
@@ -24,7 +24,7 @@ export type ReceiveOptions = TaskOptions & {
 };
 
 export type ReceiveResult =
-  | { outcome: "imported"; videoId: string; omissions: Omissions }
+  | { outcome: "imported"; videoId: string; omissions: PackageOmissions }
   | { outcome: "redelivered"; videoId: string };
 
 function isRedelivery(delivery: Delivery, uri: string, checksum: string): boolean {
@@ -48,8 +48,9 @@ export function receivePackage(
       file = await incomingFiles.open(uri);
     } catch (error) {
       const isUnavailable = error instanceof ServiceError && error.code === "sourceUnavailable";
-      if (lastDelivery && isUnavailable)
+      if (lastDelivery && isUnavailable) {
         return { outcome: "redelivered", videoId: lastDelivery.videoId };
+      }
       throw error;
     }
 

@@ -10,9 +10,9 @@ import { truncateCharacters } from "@/lib/text";
 import type { PackageMarker } from "@/media/package/markersFile";
 
 /** The parts of a package that were not imported. */
-export type Omissions = { pastEndMarkerCount: number; invalidDrawingCount: number };
+export type PackageOmissions = { pastEndMarkerCount: number; invalidDrawingCount: number };
 
-type ReceivedMarkers = { markers: Marker[]; newStudents: Student[]; omissions: Omissions };
+type ReceivedMarkers = { markers: Marker[]; newStudents: Student[]; omissions: PackageOmissions };
 
 /** Converts the markers of a package. A student is matched by name, or else created. */
 export function buildReceivedMarkers(

@@ -21,7 +21,7 @@ export type DictatedNote = {
   speechEndMs: number | null;
 };
 
-export type Dictation = { sendEvent: (event: NoteCaptureEvent) => void };
+export type DictationSession = { sendEvent: (event: NoteCaptureEvent) => void };
 
 function getDictatedNote(capture: NoteCapture): DictatedNote {
   return {
@@ -35,7 +35,7 @@ function getDictatedNote(capture: NoteCapture): DictatedNote {
 export function startDictation(
   firstPosition: number,
   onChange: (note: DictatedNote) => void,
-): AppThunk<Dictation> {
+): AppThunk<DictationSession> {
   return (dispatch, getState) => {
     const startedAtMs = performance.now();
     const windowMs = selectSettings(getState()).noteWindowSec * 1000;

@@ -8,27 +8,27 @@ import {
 import { PHRASE_DURATION_MS } from "@/domain/phraseDetection";
 
 import type { AppThunk } from "../types";
-import type { HeardSpeech } from "../voice/voiceListener";
-import { type Dictation, startDictation } from "./dictation";
+import type { RecognizedSpeech } from "../voice/voiceListener";
+import { type DictationSession, startDictation } from "./dictation";
 import { createMarkerWriter } from "./markerWriter";
 
 /** Turns the taps and the speech of one recording into markers with notes. */
-export type Marking = {
+export type MarkingSession = {
   getElapsedMs: () => number;
   handleProgress: (recordedDurationMs: number) => void;
   /** `notePosition` is the position of the next spoken word; null while voice marking is off. */
   handleTap: (notePosition: number | null) => void;
-  handleSpeech: (speech: HeardSpeech) => void;
+  handleSpeech: (speech: RecognizedSpeech) => void;
   handleVoiceStatus: (status: VoiceStatus) => void;
-  /** Keeps the words heard so far, and resolves when everything has been written. */
+  /** Keeps the words recognized so far, and resolves when everything has been written. */
   finish: () => Promise<void>;
 };
 
-export function startMarking(videoId: string): AppThunk<Marking> {
+export function startMarking(videoId: string): AppThunk<MarkingSession> {
   return (dispatch) => {
     const writer = dispatch(createMarkerWriter(videoId));
     let clock = UNSTARTED_MARKER_CLOCK;
-    let dictation: Dictation | undefined;
+    let dictation: DictationSession | undefined;
 
     function getElapsedMs(): number {
       return getVideoTimeMs(clock, performance.now());

@@ -7,7 +7,7 @@ import type { AppThunk } from "../types";
 import { saveVideoToGallery } from "../videos/galleryThunks";
 import { selectVideo } from "../videos/videosSlice";
 import { addVideo, deleteVideo } from "../videos/videoThunks";
-import { type Marking, startMarking } from "./marking";
+import { type MarkingSession, startMarking } from "./marking";
 import { recordingEventOccurred, selectRecording } from "./recorderSlice";
 import { createRecorderVoice, type RecorderVoice } from "./recorderVoice";
 import { type EndedRecording, saveRecording } from "./saveRecording";
@@ -26,7 +26,7 @@ export type RecordingController = {
 /** `onDiscard` is called when a recording ends with nothing to save and another one can start. */
 export function createRecordingController(onDiscard: () => void): AppThunk<RecordingController> {
   return (dispatch, getState, { services: { camera, device, fileStorage } }) => {
-    let marking: Marking | undefined;
+    let marking: MarkingSession | undefined;
     let endedRecording: EndedRecording | undefined;
 
     const voice = dispatch(

@@ -52,8 +52,9 @@ function findRecordedFile(recording: EndedRecording): AppThunk<Promise<Inspected
   return async (dispatch, _getState, { services }) => {
     const { video, outputUri, elapsedMs } = recording;
     const storedUri = await dispatch(findStoredVideoUri(video.id));
-    if (outputUri !== null)
+    if (outputUri !== null) {
       return inspectCompletedFile(services, storedUri ?? outputUri, elapsedMs);
+    }
     if (storedUri !== undefined) return inspectFile(services, storedUri);
 
     const [cameraFile] = (await services.camera.listOutputFiles())

@@ -12,7 +12,7 @@ import { countCharacters } from "@/lib/text";
 import { selectAreMarkersLoaded } from "../markers/markersSlice";
 import { loadMarkers } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
-import { selectStudents, studentRemoved, studentsStored } from "./studentsSlice";
+import { selectStudents, studentDeleted, studentsStored } from "./studentsSlice";
 
 export function loadStudents(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
@@ -64,9 +64,9 @@ export function renameStudent(id: string, name: string): AppThunk<Promise<void>>
   };
 }
 
-export function removeStudent(id: string): AppThunk<Promise<void>> {
+export function deleteStudent(id: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
     await database.students.delete(id);
-    dispatch(studentRemoved(id));
+    dispatch(studentDeleted(id));
   };
 }

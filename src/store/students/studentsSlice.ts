@@ -12,12 +12,12 @@ export const studentsSlice = createSlice({
   reducers: {
     studentsStored: (state, action: PayloadAction<readonly Student[]>) =>
       adapter.setMany(state, action.payload),
-    studentRemoved: (state, action: PayloadAction<string>) =>
+    studentDeleted: (state, action: PayloadAction<string>) =>
       adapter.removeOne(state, action.payload),
   },
 });
 
-export const { studentsStored, studentRemoved } = studentsSlice.actions;
+export const { studentsStored, studentDeleted } = studentsSlice.actions;
 
 /** In alphabetical order. */
 export const selectStudents = adapter.getSelectors(studentsSlice.selectSlice).selectAll;

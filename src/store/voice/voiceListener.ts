@@ -4,8 +4,8 @@ import {
   applySpeechResult,
   completeUtterance,
   EMPTY_TRANSCRIPT,
-  getHeardWords,
-  type HeardWord,
+  getRecognizedWords,
+  type RecognizedWord,
   type SpeechResult,
 } from "@/domain/transcript";
 import {
@@ -21,11 +21,11 @@ import { selectStudents } from "../students/studentsSlice";
 import type { AppThunk } from "../types";
 import { superviseEngine } from "./superviseEngine";
 
-export type HeardSpeech = {
+export type RecognizedSpeech = {
   /** The most recent words. */
-  words: readonly HeardWord[];
+  words: readonly RecognizedWord[];
   /** `words` without the wake phrases. */
-  noteWords: readonly HeardWord[];
+  noteWords: readonly RecognizedWord[];
   /** The wake phrases that this result adds. */
   newPhrases: readonly PhraseSpan[];
   isAboveThreshold: boolean;
@@ -33,7 +33,7 @@ export type HeardSpeech = {
 
 export type VoiceHandlers = {
   onStatusChange: (status: VoiceStatus) => void;
-  onSpeech: (speech: HeardSpeech) => void;
+  onSpeech: (speech: RecognizedSpeech) => void;
   /** Receives the level before gain. */
   onLevel?: (levelDbfs: number) => void;
   /** A call or another app has taken the audio session. */
@@ -56,7 +56,7 @@ export function startListening(handlers: VoiceHandlers): AppThunk<VoiceListener>
     function handleResult(result: SpeechResult, nowMs: number): void {
       const settings = selectSettings(getState());
       transcript = applySpeechResult(transcript, result, nowMs);
-      const words = getHeardWords(transcript);
+      const words = getRecognizedWords(transcript);
       const detection = detectPhrases(words, latestPhrase, settings.sensitivity);
       latestPhrase = detection.latestPhrase;
       handlers.onSpeech({

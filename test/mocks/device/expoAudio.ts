@@ -31,8 +31,9 @@ class AudioStream {
     if (!systemPermissions.granted.has("microphone")) {
       throw createNativeError("ERR_AUDIO_PERMISSIONS", "Recording permission has not been granted");
     }
-    if (IS_IOS)
+    if (IS_IOS) {
       system.iosAudioCategory = { category: "record", mode: "measurement", categoryOptions: [] };
+    }
     this.isStreaming = true;
   }
 

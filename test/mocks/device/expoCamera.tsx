@@ -82,8 +82,9 @@ export class CameraView extends Component<CameraViewProps> {
 
   async recordAsync({ codec = "hvc1" }: CameraRecordingOptions = {}): Promise<{ uri: string }> {
     const { mode, mute = false } = this.props;
-    if (mode !== "video")
+    if (mode !== "video") {
       throw createNativeError("ERR_CAMERA_OUTPUT_NOT_READY", "Camera is not ready yet");
+    }
     if (!IS_IOS && !mute && !systemPermissions.granted.has("microphone")) {
       throw createNativeError("ERR_MISSING_PERMISSIONS", "Missing permissions: RECORD_AUDIO");
     }

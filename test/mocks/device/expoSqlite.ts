@@ -51,8 +51,9 @@ export async function openDatabaseAsync(name: string): Promise<MockDatabase> {
   let isClosed = false;
   return {
     async prepareAsync(sql) {
-      if (isClosed)
+      if (isClosed) {
         throw createNativeError("ERR_ACCESS_CLOSED_RESOURCE", "Access to closed resource");
+      }
       return new MockStatement(database.prepare(sql));
     },
     async closeAsync() {

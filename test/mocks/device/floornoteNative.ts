@@ -41,8 +41,9 @@ class Crc32 {
 export const FileSupport: typeof NativeModules.FileSupport = {
   Crc32,
   async excludeFromBackup(directoryUri) {
-    if (!disk.directories.has(toPath(directoryUri)))
+    if (!disk.directories.has(toPath(directoryUri))) {
       throw new Error(`No such directory: ${directoryUri}`);
+    }
     nativeModules.pathsExcludedFromBackup.add(toPath(directoryUri));
   },
   async acquirePhotoFileUri(assetId) {

@@ -6,10 +6,10 @@ import { StyleSheet } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import type { Omissions } from "@/store/receive/receivedMarkers";
+import type { PackageOmissions } from "@/store/receive/receivedMarkers";
 import { spacing } from "@/theme";
 
-type OmissionsNoticeProps = { omissions: Omissions; onOpen: () => void };
+type OmissionsNoticeProps = { omissions: PackageOmissions; onOpen: () => void };
 
 export function OmissionsNotice({ omissions, onOpen }: OmissionsNoticeProps): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { findStudentByName, normalizeStudentName, type Student } from "@/domain/
 import { logError } from "@/lib/logError";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectStudents } from "@/store/students/studentsSlice";
-import { addStudent, removeStudent, renameStudent } from "@/store/students/studentThunks";
+import { addStudent, deleteStudent, renameStudent } from "@/store/students/studentThunks";
 
 type StudentForm = {
   /** The student as of the first render; undefined when adding one. */
@@ -26,7 +26,7 @@ export function useStudentForm(studentId: string | undefined, onStored: () => vo
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const reportRemovalFailure = useFailureToast(
-    "removeStudent",
+    "deleteStudent",
     t("settings.studentEditor.removeFailed"),
   );
   const students = useAppSelector(selectStudents);
@@ -73,7 +73,7 @@ export function useStudentForm(studentId: string | undefined, onStored: () => vo
 
   async function submitRemoval({ id }: Student): Promise<void> {
     try {
-      await dispatch(removeStudent(id));
+      await dispatch(deleteStudent(id));
       onStored();
     } catch (removalError) {
       reportRemovalFailure(removalError);

@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 function writeOutput(source: Partial<MarkersFileSource> = {}, options: TaskOptions = {}) {
-  const request = { ...VIDEO_FIELDS, markers: [], students: [], ...source };
+  const request = { ...VIDEO_FIELDS, markers: [], students: [], deletedDictations: [], ...source };
   return writePackage(
     { ...request, videoUri: VIDEO_URI, outputUri: OUTPUT_URI },
     fileStorage,

@@ -105,7 +105,7 @@ describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
     expect(await getNotes()).toEqual(["left arm late"]);
   });
 
-  it("keeps the words heard before Stop", async () => {
+  it("keeps the words recognized before Stop", async () => {
     const { speechEngine, getMarkers, pressStop } = await startRecording();
 
     await speechEngine.speak("clip note left arm");
@@ -185,7 +185,7 @@ describe("a note", () => {
     expect(await getNotes()).toEqual(["Maya arms"]);
   });
 
-  it("keeps the words heard before a call", async () => {
+  it("keeps the words recognized before a call", async () => {
     const { speechEngine, getMarkers } = await startTestRecording();
 
     await speechEngine.speak("clip note left");

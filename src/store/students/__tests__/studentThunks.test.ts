@@ -2,7 +2,7 @@ import { createTestStore } from "@test/createTestStore";
 
 import { selectMarkers } from "../../markers/markersSlice";
 import { loadMarkers } from "../../markers/markerThunks";
-import { addStudent, removeStudent, renameStudent } from "../studentThunks";
+import { addStudent, deleteStudent, renameStudent } from "../studentThunks";
 
 describe("addStudent", () => {
   it("stores one student for two spellings of a name", async () => {
@@ -53,7 +53,7 @@ describe("renameStudent", () => {
   });
 });
 
-describe("removeStudent", () => {
+describe("deleteStudent", () => {
   it("removes the student's tag from loaded markers", async () => {
     const { store } = await createTestStore({
       students: ["Leo", "Maya"],
@@ -61,7 +61,7 @@ describe("removeStudent", () => {
     });
     await store.dispatch(loadMarkers("video"));
 
-    await store.dispatch(removeStudent("Leo"));
+    await store.dispatch(deleteStudent("Leo"));
 
     expect(selectMarkers(store.getState(), "video")).toMatchObject([{ studentIds: ["Maya"] }]);
   });
