@@ -83,7 +83,7 @@ export function Sheet({
           onLayout={motion.handlePanelLayout}
           style={[
             styles.panel,
-            height === undefined ? { paddingBottom } : { height },
+            { height },
             controller.isClosing && styles.closingPanel,
             motion.panelStyle,
           ]}
@@ -97,12 +97,18 @@ export function Sheet({
             </View>
           </GestureDetector>
           {height === undefined ? (
-            <SheetScrollView>{children}</SheetScrollView>
+            <SheetScrollView bottomInset={footer === undefined ? paddingBottom : undefined}>
+              {children}
+            </SheetScrollView>
           ) : (
             <View style={styles.fixedBody}>{children}</View>
           )}
           {footer !== undefined && (
-            <View style={[styles.footer, isKeyboardVisible && styles.compactFooter]}>{footer}</View>
+            <View
+              style={[styles.footer, { paddingBottom }, isKeyboardVisible && styles.compactFooter]}
+            >
+              {footer}
+            </View>
           )}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -139,6 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.controlMuted,
   },
   fixedBody: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   compactFooter: { paddingTop: spacing.xs },
 }));
