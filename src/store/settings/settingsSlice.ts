@@ -11,7 +11,8 @@ export const settingsSlice = createSlice({
       ...action.payload,
     }),
   },
+  selectors: { selectSettings: (state) => state },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-export const selectSettings = settingsSlice.selectSlice;
+export const { selectSettings } = settingsSlice.selectors;

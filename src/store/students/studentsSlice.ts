@@ -2,6 +2,8 @@ import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/t
 
 import type { Student } from "@/domain/student";
 
+import type { RootState } from "../types";
+
 const adapter = createEntityAdapter<Student>({
   sortComparer: (first, second) => first.name.localeCompare(second.name),
 });
@@ -20,4 +22,4 @@ export const studentsSlice = createSlice({
 export const { studentsStored, studentDeleted } = studentsSlice.actions;
 
 /** In alphabetical order. */
-export const selectStudents = adapter.getSelectors(studentsSlice.selectSlice).selectAll;
+export const selectStudents = adapter.getSelectors((state: RootState) => state.students).selectAll;

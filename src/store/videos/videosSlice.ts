@@ -9,6 +9,8 @@ import {
 import type { VideoCursor } from "@/database/videoRepository";
 import type { VideoSummary } from "@/domain/video";
 
+import type { RootState } from "../types";
+
 type Paging = {
   status: "idle" | "loading" | "loaded" | "failed";
   /** The last video of the last loaded page; null before the first page. */
@@ -73,7 +75,7 @@ export const { selectVideo, selectPaging } = videosSlice.selectors;
 
 /** The loaded pages. It omits an older video that was loaded by id, which would leave a gap. */
 export const selectLibraryVideos = createSelector(
-  [adapter.getSelectors(videosSlice.selectSlice).selectAll, selectPaging],
+  [adapter.getSelectors((state: RootState) => state.videos).selectAll, selectPaging],
   (videos, { cursor, hasNextPage }) => {
     const isInLoadedPage = (video: VideoSummary): boolean =>
       !hasNextPage || (cursor !== null && compareVideos(video, cursor) <= 0);
