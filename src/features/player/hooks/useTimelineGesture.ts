@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import {
   type ComposedGesture,
   useCompetingGestures,
@@ -27,6 +28,15 @@ export function useTimelineGesture(scale: TimelineScale): TimelineGesture {
   const { scrubTo, finishScrubbing } = playback;
   const playHaptic = useHaptics();
   const scrubTimeMs = useSharedValue<number | null>(null);
+
+  // A rotation unmounts the timeline, and a drag in progress then never deactivates.
+  useEffect(
+    () => () => {
+      const { isScrubbing, positionMs } = playback.getState();
+      if (isScrubbing) playback.finishScrubbing(positionMs);
+    },
+    [playback],
+  );
 
   const pan = usePanGesture({
     testID: "timeline-pan",
