@@ -1,8 +1,8 @@
+import { waitForTimeout } from "@/lib/waitForTimeout";
 import type { Burner } from "@/services/burner";
 import { ServiceError, throwIfAborted } from "@/services/ServiceError";
 
 import { findBlob, writeBlob } from "../browser/fileStore";
-import { waitForTimeout } from "../browser/waitForTimeout";
 import { throwIfExportShouldFail, throwIfStorageFull, waitForStorage } from "../simulator/faults";
 
 const STEP_COUNT = 30;

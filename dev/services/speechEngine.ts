@@ -1,7 +1,7 @@
+import { createEmitter } from "@/lib/emitter";
 import type { Unsubscribe } from "@/services/common";
 import type { SpeechEngine, SpeechErrorCode, SpeechEvent } from "@/services/speechEngine";
 
-import { createEmitter } from "../simulator/emitter";
 import { phone } from "../simulator/phone";
 import { subscribeToLevel } from "./microphone";
 

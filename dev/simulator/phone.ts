@@ -1,9 +1,9 @@
+import { createEmitter, type Emitter } from "@/lib/emitter";
 import type { LifecycleState, OrientationMode } from "@/services/device";
 import type { PermissionName, PermissionStatus } from "@/services/permissions";
 import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { hostWindow } from "../browser/hostWindow";
-import { createEmitter, type Emitter } from "./emitter";
 
 export type PhoneState = {
   permissions: Record<PermissionName, PermissionStatus>;

@@ -1,9 +1,9 @@
 import { createTaskQueue } from "@/lib/taskQueue";
+import { waitForTimeout } from "@/lib/waitForTimeout";
 import type { PermissionName, PermissionStatus } from "@/services/permissions";
 import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { buildFileUri, deleteEntry } from "../browser/fileStore";
-import { waitForTimeout } from "../browser/waitForTimeout";
 import { copyToInbox } from "./inbox";
 import { phone } from "./phone";
 

@@ -1,3 +1,0 @@
-export function waitForTimeout(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
