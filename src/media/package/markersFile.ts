@@ -62,7 +62,8 @@ export function encodeMarkersFile(source: MarkersFileSource): Uint8Array {
   const { title, durationMs, width, height } = source;
   const namesById = new Map(source.students.map(({ id, name }) => [id, name]));
   const markers = numberMarkers(source.markers).map((marker) => ({
-    timeMs: marker.timeMs,
+    // A relink to a shorter video can leave a marker past the end, which an import would reject.
+    timeMs: Math.min(marker.timeMs, durationMs),
     note: marker.note,
     students: omitIfEmpty(marker.studentIds.flatMap((id) => namesById.get(id) ?? [])),
     dictation: marker.dictation ?? undefined,

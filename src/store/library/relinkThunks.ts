@@ -1,6 +1,5 @@
 import type { Video } from "@/domain/video";
 
-import { loadMarkers } from "../markers/markerThunks";
 import type { AppThunk } from "../types";
 import { discardEntry } from "../videos/discardThunks";
 import { storeVideoFile } from "../videos/storeVideoFile";
@@ -30,15 +29,13 @@ function discardUnreferencedFiles(videoId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Makes `file` the footage of a missing video. Markers past its end move to its end. */
+/** Makes `file` the footage of a missing video. Markers keep their times, even past its end. */
 export function relinkVideo(videoId: string, file: PickedFile): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch) => {
     const { uri, extension, metadata } = file;
     try {
       const paths = await dispatch(storeVideoFile(videoId, { uri, extension, ...metadata }));
       await dispatch(updateVideo(videoId, { ...RELINKED_FIELDS, ...metadata, ...paths }));
-      await database.markers.clampTimes(videoId, metadata.durationMs);
-      await dispatch(loadMarkers(videoId));
       dispatch(availabilityChecked({ id: videoId, availability: "available" }));
     } finally {
       await dispatch(discardEntry(uri));

@@ -17,13 +17,31 @@ function createMarkerList(markerCount: number) {
   return Array.from({ length: markerCount }, (_, timeMs) => ({ timeMs }));
 }
 
+describe("encodeMarkersFile", () => {
+  it("writes a marker past the end at durationMs", () => {
+    const markers = [createMarker({ timeMs: 50_000 })];
+
+    const bytes = encodeMarkersFile({
+      ...createVideo({ durationMs: 30_000 }),
+      markers,
+      students: [],
+    });
+
+    expect(decodeMarkersFile(bytes).markers).toMatchObject([{ timeMs: 30_000 }]);
+  });
+});
+
 describe("decodeMarkersFile", () => {
   it("restores any time and note that encodeMarkersFile wrote", () => {
     fc.assert(
       fc.property(fc.nat(), fc.string({ unit: "binary" }), (timeMs, note) => {
         const markers = [createMarker({ timeMs, note })];
 
-        const bytes = encodeMarkersFile({ ...createVideo(), markers, students: [] });
+        const bytes = encodeMarkersFile({
+          ...createVideo({ durationMs: timeMs }),
+          markers,
+          students: [],
+        });
 
         expect(decodeMarkersFile(bytes).markers).toMatchObject([{ timeMs, note }]);
       }),

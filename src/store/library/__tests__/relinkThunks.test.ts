@@ -1,7 +1,6 @@
 import { createTestStore } from "@test/createTestStore";
 import { createPickedFile } from "@test/fixtures/pickedFile";
 
-import { selectMarkers } from "../../markers/markersSlice";
 import { checkVideoAvailability } from "../../videos/availabilityThunks";
 import { relinkVideo } from "../relinkThunks";
 
@@ -51,13 +50,13 @@ describe("relinkVideo", () => {
     expect(await database.videos.findById(VIDEO_ID)).toMatchObject(file.metadata);
   });
 
-  it("keeps every marker of a shorter replacement", async () => {
-    const { store, file } = await setUpRelink(30_000);
+  it("keeps every marker's time with a shorter replacement", async () => {
+    const { store, database, file } = await setUpRelink(30_000);
 
     await store.dispatch(relinkVideo(VIDEO_ID, file));
 
-    const markerTimesMs = selectMarkers(store.getState(), VIDEO_ID).map(({ timeMs }) => timeMs);
-    expect(markerTimesMs).toEqual([10_000, 30_000, 30_000]);
+    const markers = await database.markers.listByVideo(VIDEO_ID);
+    expect(markers.map(({ timeMs }) => timeMs)).toEqual([10_000, 50_000, 55_000]);
   });
 
   it("deletes the original thumbnail", async () => {
