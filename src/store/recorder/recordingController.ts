@@ -25,7 +25,7 @@ export type RecordingController = {
 
 /** `onDiscard` is called when a recording ends with nothing to save and another one can start. */
 export function createRecordingController(onDiscard: () => void): AppThunk<RecordingController> {
-  return (dispatch, getState, { services: { camera, device, fileStorage } }) => {
+  return (dispatch, getState, { services: { audio, camera, device, fileStorage } }) => {
     let marking: MarkingSession | undefined;
     let endedRecording: EndedRecording | undefined;
 
@@ -52,6 +52,15 @@ export function createRecordingController(onDiscard: () => void): AppThunk<Recor
       if (sendEvent({ type: "stop", reason, nowMs: performance.now() })) camera.stopRecording();
     }
 
+    async function isCallActive(): Promise<boolean> {
+      try {
+        return (await audio.getCaptureStatus()) === "call";
+      } catch (error) {
+        logError("getCaptureStatus", error);
+        return false;
+      }
+    }
+
     async function recordVideo(video: Video): Promise<EndedRecording> {
       const activeMarking = dispatch(startMarking(video.id));
       marking = activeMarking;
@@ -72,7 +81,9 @@ export function createRecordingController(onDiscard: () => void): AppThunk<Recor
 
       const recording = selectRecording(getState());
       const stopReason = recording.phase === "saving" ? recording.stopReason : "camera";
-      return { video, outputUri, elapsedMs, stopReason };
+      // A call can end the recording before the next poll of the capture status.
+      const isEndedByCall = stopReason === "camera" && (await isCallActive());
+      return { video, outputUri, elapsedMs, stopReason: isEndedByCall ? "call" : stopReason };
     }
 
     async function saveEndedRecording(recording: EndedRecording): Promise<void> {

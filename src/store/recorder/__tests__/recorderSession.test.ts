@@ -148,6 +148,16 @@ describe("a recording", () => {
     expect(await getVideo()).toMatchObject({ status: "ready", stopReason: "camera" });
   });
 
+  it("has the reason call when the camera stops before the call is polled", async () => {
+    const { services, camera, getVideo } = await startTestRecording();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    services.audio.captureStatus = "call";
+    camera.stopRecording();
+
+    expect(await getVideo()).toMatchObject({ status: "ready", stopReason: "call" });
+  });
+
   it("has the reason storage when the camera rejects on a full disk", async () => {
     silenceWarnings();
     const { camera, fileStorage, getVideo } = await startTestRecording();
