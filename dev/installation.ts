@@ -8,6 +8,7 @@ import { buildFileUri, deleteEntry, startFileServer } from "./browser/fileStore"
 import { libraryName, libraryStorage } from "./browser/library";
 import { acquireTabLock } from "./browser/tabLock";
 import { seedDemoLibrary } from "./demo/seedDemoLibrary";
+import { applyQueryFault } from "./simulator/faults";
 
 const DATABASE_NAME = `${libraryName}.db`;
 const INSTALLED_KEY = `installed/${libraryName}`;
@@ -39,7 +40,14 @@ export async function openPreviewConnection(): Promise<SqlConnection> {
     await installLibrary();
     libraryStorage.setItem(INSTALLED_KEY, "true");
   }
-  return openSqlConnection(DATABASE_NAME);
+  const connection = await openSqlConnection(DATABASE_NAME);
+  return {
+    ...connection,
+    async execute(sql, parameters) {
+      await applyQueryFault(sql);
+      return connection.execute(sql, parameters);
+    },
+  };
 }
 
 export function reinstallLibrary(): void {

@@ -5,10 +5,14 @@ import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { hostWindow } from "../browser/hostWindow";
 
+/** Applies to each SQL statement that contains `sqlFragment`. */
+export type QueryFault = { sqlFragment: string; effect: "pause" | "fail" };
+
 export type PhoneState = {
   permissions: Record<PermissionName, PermissionStatus>;
   freeBytes: number;
   isStoragePaused: boolean;
+  queryFault: QueryFault | null;
   isGalleryOffloaded: boolean;
   speechAvailability: SpeechAvailability;
   isSpeaking: boolean;
@@ -46,6 +50,7 @@ function createPhone(): Phone {
     permissions: { camera: "granted", microphone: "granted", gallery: "granted" },
     freeBytes: DEFAULT_FREE_BYTES,
     isStoragePaused: false,
+    queryFault: null,
     isGalleryOffloaded: false,
     speechAvailability: "available",
     isSpeaking: false,

@@ -5,7 +5,7 @@ import type { SpeechAvailability } from "@/services/speechEngine";
 
 import { buildFileUri, deleteEntry } from "../browser/fileStore";
 import { copyToInbox } from "./inbox";
-import { phone } from "./phone";
+import { phone, type QueryFault } from "./phone";
 
 const WORD_DURATION_MS = 260;
 const CALL_DURATION_MS = 3000;
@@ -73,6 +73,10 @@ function offloadGalleryAssets(): void {
   simulateForegrounding();
 }
 
+function setQueryFault(queryFault: QueryFault | null): void {
+  phone.setState({ queryFault });
+}
+
 function failNextExport(): void {
   phone.setState({ shouldFailNextExport: true });
 }
@@ -103,6 +107,7 @@ export const simulator = {
   setPermission,
   setFreeBytes,
   setStoragePaused,
+  setQueryFault,
   setSpeechAvailability,
   interruptRecording,
   deleteGalleryAssets,
