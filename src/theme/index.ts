@@ -3,7 +3,7 @@ export { loadFonts } from "./fonts";
 export { durations, PRESSED_SCALE, springs } from "./motion";
 export { createNavigationTheme } from "./navigationTheme";
 export { opacities } from "./opacities";
-export type { ColorName, ColorScheme } from "./palette";
+export type { ColorName } from "./palette";
 export { radii } from "./radii";
 export { shadows } from "./shadows";
 export { iconSizes, sizes } from "./sizes";

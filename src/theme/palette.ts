@@ -21,7 +21,7 @@ export const stageColors = {
 };
 
 /** Yellow identifies markers only. It has too little contrast for text on a light surface. */
-export const markerColors = {
+const markerColors = {
   marker: "#fde047",
   markerHalo: "#fde04752",
   onMarker: "#0a0a0a",

@@ -28,7 +28,7 @@ describe("start-up", () => {
     expect(await screen.findByText("Tuesday jazz")).toBeOnTheScreen();
   });
 
-  it("asks for an update when the database is from a newer version", async () => {
+  it("prompts for an update when the database is from a newer version", async () => {
     const { services, relaunchApp } = await renderApp();
     await services.sqlConnection.execute("PRAGMA user_version = 999", []);
     silenceWarnings();

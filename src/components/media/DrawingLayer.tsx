@@ -14,7 +14,7 @@ type DrawingLayerProps = Size & {
   zoomScale?: number;
 };
 
-function Label({ label }: { label: AngleLabel }): ReactElement {
+function AngleLabelText({ label }: { label: AngleLabel }): ReactElement {
   const { radius, ...bounds } = label.background;
   return (
     <G>
@@ -56,7 +56,7 @@ export const DrawingLayer = memo(function DrawingLayer({
           </G>
         ))}
         {labels.map((label, index) => (
-          <Label key={index} label={label} />
+          <AngleLabelText key={index} label={label} />
         ))}
       </Svg>
     </View>

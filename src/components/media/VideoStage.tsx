@@ -11,7 +11,7 @@ type VideoStageProps = StageGestureOptions & {
   player: VideoPlayer;
   viewport: VideoViewport;
   isMirrored: boolean;
-  /** Drawn over the picture and zoomed with it, but not mirrored, so that text stays readable. */
+  /** Drawn over the frame and zoomed with it, but not mirrored, so that text stays readable. */
   children?: ReactNode;
 };
 
@@ -34,7 +34,7 @@ export function VideoStage({
     <GestureDetector gesture={gesture}>
       <View testID="video-stage" collapsable={false} style={styles.stage} onLayout={onLayout}>
         <Animated.View testID="video-frame" style={[styles.frame, frameStyle, zoomStyle]}>
-          <View testID="video-picture" style={[styles.picture, isMirrored && styles.mirrored]}>
+          <View testID="video-surface" style={[styles.surface, isMirrored && styles.mirrored]}>
             {/* Android's default SurfaceView ignores transforms. */}
             <VideoView
               player={player}
@@ -42,7 +42,7 @@ export function VideoStage({
               contentFit="contain"
               nativeControls={false}
               allowsVideoFrameAnalysis={false}
-              style={styles.picture}
+              style={styles.surface}
             />
           </View>
           {children}
@@ -55,6 +55,6 @@ export function VideoStage({
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
   frame: { position: "absolute", pointerEvents: "none" },
-  picture: { width: "100%", height: "100%" },
+  surface: { width: "100%", height: "100%" },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

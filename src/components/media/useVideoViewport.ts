@@ -13,7 +13,7 @@ import {
 
 export type VideoViewport = {
   stageSize: Size;
-  /** The picture's rectangle in the stage, without zoom. */
+  /** The frame's rectangle in the stage, without zoom. */
   frame: Rect;
   zoom: SharedValue<Zoom>;
   /** The scale at the end of the last gesture, for rendering; `zoom` also changes during one. */

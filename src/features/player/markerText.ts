@@ -7,18 +7,16 @@ export function hasNote({ note }: Marker): boolean {
   return note.trim() !== "";
 }
 
-/** Returns the note, or the placeholder for a blank one. */
-export function getNoteText(marker: Marker, t: TFunction): string {
+export function getNoteOrPlaceholder(marker: Marker, t: TFunction): string {
   if (hasNote(marker)) return marker.note;
   return t(marker.transcriptionState === "failed" ? "player.note.failed" : "player.note.blank");
 }
 
-/** Returns the text that a screen reader speaks for a marker. */
-export function describeMarker(marker: NumberedMarker, t: TFunction): string {
+export function getMarkerAccessibilityLabel(marker: NumberedMarker, t: TFunction): string {
   return t("player.list.row", {
     number: marker.number,
     time: formatTimecode(marker.timeMs),
-    note: getNoteText(marker, t),
+    note: getNoteOrPlaceholder(marker, t),
   });
 }
 

@@ -3,7 +3,7 @@ import type { EdgeInsets } from "react-native-safe-area-context";
 import type { Point, Rect, Size } from "@/domain/videoViewport";
 import { sizes, spacing } from "@/theme";
 
-/** The space under the picture for a notes panel with a two-line note. */
+/** The space under the frame for a notes panel with a two-line note. */
 export const PANEL_CLEARANCE = 120;
 export const LANDSCAPE_BAR_HEIGHT = 82;
 export const LANDSCAPE_PANEL_WIDTH = 290;
@@ -13,10 +13,10 @@ export type PanelPlacement = {
   width: number;
   defaultPosition: Point;
   bounds: Rect;
-  isOverPicture: boolean;
+  isOverFrame: boolean;
 };
 
-/** Under the picture, or over its lower edge if the picture fills the stage. */
+/** Under the frame, or over its lower edge if the frame fills the stage. */
 export function getPortraitPlacement(stageSize: Size, frame: Rect): PanelPlacement {
   const bounds = {
     x: spacing.lg,
@@ -29,7 +29,7 @@ export function getPortraitPlacement(stageSize: Size, frame: Rect): PanelPlaceme
     width,
     defaultPosition: { x: (stageSize.width - width) / 2, y: frame.y + frame.height + spacing.lg },
     bounds,
-    isOverPicture: frame.height + PANEL_CLEARANCE > stageSize.height,
+    isOverFrame: frame.height + PANEL_CLEARANCE > stageSize.height,
   };
 }
 
@@ -42,6 +42,6 @@ export function getLandscapePlacement(stageSize: Size, margins: EdgeInsets): Pan
     width: LANDSCAPE_PANEL_WIDTH,
     defaultPosition: { x: right, y: margins.top },
     bounds: { x: left, y: margins.top, width: right - left, height: bottom - margins.top },
-    isOverPicture: true,
+    isOverFrame: true,
   };
 }

@@ -4,19 +4,19 @@ import { PackageError } from "@/media/package/PackageError";
 import { InsufficientSpaceError } from "@/services/freeSpace";
 
 export type ReceiveFailure =
-  | { kind: "invalidPackage"; cause: PackageError["code"] }
-  | { kind: "insufficientSpace"; requiredBytes: number; freeBytes: number }
-  | { kind: "storageFull" | "sourceUnavailable" | "unknown" };
+  | { code: "invalidPackage"; cause: PackageError["code"] }
+  | { code: "insufficientSpace"; requiredBytes: number; freeBytes: number }
+  | { code: "storageFull" | "sourceUnavailable" | "unknown" };
 
 /** Classifies a rejection of `receivePackage`, and logs it if it has no known cause. */
-export function describeFailure(error: unknown): ReceiveFailure {
-  if (error instanceof PackageError) return { kind: "invalidPackage", cause: error.code };
+export function getReceiveFailure(error: unknown): ReceiveFailure {
+  if (error instanceof PackageError) return { code: "invalidPackage", cause: error.code };
   if (error instanceof InsufficientSpaceError) {
     const { requiredBytes, freeBytes } = error;
-    return { kind: "insufficientSpace", requiredBytes, freeBytes };
+    return { code: "insufficientSpace", requiredBytes, freeBytes };
   }
 
-  const kind = getErrorCode(error, ["storageFull", "sourceUnavailable"]);
-  if (kind === "unknown") logError("receivePackage", error);
-  return { kind };
+  const code = getErrorCode(error, ["storageFull", "sourceUnavailable"]);
+  if (code === "unknown") logError("receivePackage", error);
+  return { code };
 }

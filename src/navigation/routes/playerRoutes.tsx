@@ -6,7 +6,7 @@ export type PlayerRouteParams = {
   Player: { videoId: string; markerId?: string; studentId?: string };
 };
 
-// The iOS back swipe would capture a drag of the timeline, the notes panel or a zoomed picture.
+// The iOS back swipe would capture a drag of the timeline, the notes panel or a zoomed frame.
 export const playerRoutes = (
   <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
 );

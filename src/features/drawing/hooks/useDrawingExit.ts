@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 
-import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { Drawing } from "@/domain/drawing";
 import type { Marker } from "@/domain/marker";
-import { logError } from "@/lib/logError";
 import { useAppDispatch } from "@/store/hooks";
 import { saveDrawing } from "@/store/markers/markerThunks";
 
@@ -15,10 +13,9 @@ type DrawingExit = {
 };
 
 export function useDrawingExit({ videoId, id: markerId }: Marker): DrawingExit {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const reportFailure = useFailureToast("saveDrawing");
 
   function closeScreen(): void {
     // The second press of a double tap would also close Player.
@@ -30,8 +27,7 @@ export function useDrawingExit({ videoId, id: markerId }: Marker): DrawingExit {
       await dispatch(saveDrawing({ videoId, markerId, drawing }));
       closeScreen();
     } catch (error) {
-      logError("saveDrawing", error);
-      showToast({ message: t("common.saveFailed"), tone: "error" });
+      reportFailure(error);
     }
   }
 

@@ -36,7 +36,7 @@ async function enterForeground({ device }: FakeServices) {
   await advanceTime(0);
 }
 
-async function relinkTo({ gallery }: FakeServices, durationMs: number) {
+async function relinkVideo({ gallery }: FakeServices, durationMs: number) {
   gallery.setNextPickedVideo(createVideoFile({ durationMs }));
   await pressSheetButton("Relink");
 }
@@ -86,7 +86,7 @@ describe("Relink", () => {
   it("accepts a replacement within 1 second of the original without a warning", async () => {
     const { services } = await renderMissingRecording();
 
-    await relinkTo(services, 61_000);
+    await relinkVideo(services, 61_000);
 
     expect(await screen.findByText("Video relinked")).toBeOnTheScreen();
     expect(screen.queryByText(MISSING_MESSAGE)).toBeNull();
@@ -95,7 +95,7 @@ describe("Relink", () => {
   it("warns about a different duration and the markers that it affects", async () => {
     const { services } = await renderMissingRecording();
 
-    await relinkTo(services, 30_000);
+    await relinkVideo(services, 30_000);
 
     expect(screen.getByText(/ran for 01:00 and this one runs for 00:30/)).toBeOnTheScreen();
     expect(screen.getByText(/^1 marker is past its end/)).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe("Relink", () => {
 
   it("relinks with every marker after the warning is confirmed", async () => {
     const { services } = await renderMissingRecording();
-    await relinkTo(services, 30_000);
+    await relinkVideo(services, 30_000);
 
     await pressSheetButton("Relink anyway");
 
@@ -112,7 +112,7 @@ describe("Relink", () => {
 
   it.each(["Close", "Choose another video"])("deletes the replacement on %s", async (name) => {
     const { services } = await renderMissingRecording();
-    await relinkTo(services, 30_000);
+    await relinkVideo(services, 30_000);
     expect(services.fileStorage.listAppFiles()).toHaveLength(1);
 
     await pressSheetButton(name);

@@ -27,7 +27,7 @@ const LIBRARY: Seed = {
   ],
 };
 
-async function searchFor(query: string) {
+async function enterSearchQuery(query: string) {
   await pressButton("Search videos and notes");
   await fireEvent.changeText(screen.getByRole("searchbox"), query);
   await advanceTime(SEARCH_DELAY_MS);
@@ -37,7 +37,7 @@ describe("search", () => {
   it("counts the matching notes and their videos", async () => {
     await renderApp(LIBRARY);
 
-    await searchFor("plie");
+    await enterSearchQuery("plie");
 
     expect(screen.getByRole("heading", { name: "3 notes in 2 videos" })).toBeOnTheScreen();
   });
@@ -45,10 +45,10 @@ describe("search", () => {
   it.each([
     ["a note", "demi-plie", "Demi-plié"],
     ["a title", "BALLET", "ballet"],
-  ])("highlights the match in %s", async (_, query, expectedText) => {
+  ])("highlights the match in %s", async (_name, query, expectedText) => {
     await renderApp(LIBRARY);
 
-    await searchFor(query);
+    await enterSearchQuery(query);
 
     expect(screen.getByTestId("search-match")).toHaveTextContent(expectedText);
   });
@@ -56,14 +56,14 @@ describe("search", () => {
   it("includes the year in the date of an old video", async () => {
     await renderApp({ videos: [{ createdAt: new Date("2020-03-17T18:00").toISOString() }] });
 
-    await searchFor("jazz");
+    await enterSearchQuery("jazz");
 
     expect(screen.getByText("Tue 17 Mar 2020")).toBeOnTheScreen();
   });
 
   it("opens Player at the marker of a result", async () => {
     await renderApp(LIBRARY);
-    await searchFor("plie");
+    await enterSearchQuery("plie");
 
     await pressButton("00:30.0, Plié before the jump");
 
@@ -72,7 +72,7 @@ describe("search", () => {
 
   it("reloads the results on return from Player", async () => {
     const { database } = await renderApp(LIBRARY);
-    await searchFor("plie");
+    await enterSearchQuery("plie");
     await pressButton("00:15.0, Deeper plié");
 
     await database.markers.delete("plie");
@@ -81,10 +81,10 @@ describe("search", () => {
     expect(await screen.findByText("2 notes in 2 videos")).toBeOnTheScreen();
   });
 
-  it("says that the results are partial until the last page has loaded", async () => {
+  it("labels the results as partial until the last page has loaded", async () => {
     const markers = Array.from({ length: 120 }, () => ({ note: "Turn" }));
     await renderApp({ videos: [{ markers }] });
-    await searchFor("turn");
+    await enterSearchQuery("turn");
     expect(screen.getByText(/^Newest 100 notes in 1 video/)).toBeOnTheScreen();
 
     for (const y of [10_000, 0]) {
@@ -97,10 +97,10 @@ describe("search", () => {
     expect(screen.getByText("120 notes in 1 video")).toBeOnTheScreen();
   });
 
-  it("says when nothing matches", async () => {
+  it("shows the empty state when nothing matches", async () => {
     await renderApp(LIBRARY);
 
-    await searchFor("tango");
+    await enterSearchQuery("tango");
 
     expect(screen.getByText("No results")).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe("search", () => {
     const { services } = await renderApp(LIBRARY);
     silenceWarnings();
     jest.spyOn(services.sqlConnection, "execute").mockRejectedValueOnce(new Error("I/O error"));
-    await searchFor("plie");
+    await enterSearchQuery("plie");
 
     await pressButton("Retry");
 
@@ -118,7 +118,7 @@ describe("search", () => {
 
   it("returns to the video list on Cancel", async () => {
     await renderApp(LIBRARY);
-    await searchFor("tango");
+    await enterSearchQuery("tango");
 
     await pressButton("Cancel");
 
@@ -143,7 +143,7 @@ describe("student chips", () => {
     expect(screen.getByRole("button", { name: "00:20.0, Marker 2" })).toBeOnTheScreen();
   });
 
-  it("lead back to all videos from a student without notes", async () => {
+  it("offer a return to all videos for a student without notes", async () => {
     await renderApp(LIBRARY);
     await pressButton("Leo");
     expect(screen.getByText("No notes for Leo yet")).toBeOnTheScreen();

@@ -57,14 +57,17 @@ describe("Rename", () => {
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Spring show");
   });
 
-  it.each(["Close", "Cancel"])("asks before %s discards a typed title", async (buttonName) => {
-    await renderApp({ videos: [{}] });
+  it.each(["Close", "Cancel"])(
+    "requires confirmation before %s discards a typed title",
+    async (buttonName) => {
+      await renderApp({ videos: [{}] });
 
-    await typeTitle("Spring show");
-    await pressSheetButton(buttonName);
+      await typeTitle("Spring show");
+      await pressSheetButton(buttonName);
 
-    expect(screen.getByText("Discard the new title?")).toBeOnTheScreen();
-  });
+      expect(screen.getByText("Discard the new title?")).toBeOnTheScreen();
+    },
+  );
 });
 
 describe("Delete", () => {
@@ -80,7 +83,7 @@ describe("Delete", () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it("promises no gallery copy after the gallery has lost it", async () => {
+  it("describes the video as missing after its gallery asset is deleted", async () => {
     const { services } = await renderApp({ videos: [{ origin: "recorded", location: "gallery" }] });
     services.gallery.listAssetIds().forEach(services.gallery.deleteAsset);
 

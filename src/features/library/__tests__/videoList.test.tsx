@@ -97,7 +97,7 @@ describe("video list", () => {
 
   it("shows a skeleton, not the empty state, while the first page loads", async () => {
     const services = await createFakeServices();
-    interceptPageQuery(services, () => new Promise(jest.fn()));
+    interceptPageQuery(services, () => new Promise(() => undefined));
 
     await renderApp({ services });
 

@@ -1,7 +1,7 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CloudIcon from "@hugeicons/core-free-icons/CloudIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 

@@ -9,7 +9,7 @@ import { radii, spacing } from "@/theme";
 
 const FIRST_PAGE_ROW_COUNT = 5;
 
-/** Stands for the first page with its heading, or for one row of the next page. */
+/** A placeholder for the first page with its heading, or for one row of the next page. */
 export function LibrarySkeleton({ isFirstPage }: { isFirstPage: boolean }): ReactElement {
   const { t } = useTranslation();
 

@@ -60,6 +60,7 @@ export function useMatchRows(filter: SearchFilter | null): PagedRows {
     loadMore: () => setRequest({ ...request, pageCount: request.pageCount + 1 }),
     retry: () => {
       setState(LOADING_STATE);
+      // A new object runs the effect again.
       setRequest({ ...request });
     },
   };

@@ -55,9 +55,9 @@ export function useVideoPicker({ onPick, onCancel }: VideoPickerHandlers): Video
   useEffect(() => {
     const controller = new AbortController();
     // iOS cannot present the picker while the modal of this route is being presented.
-    const timer = setTimeout(() => void runAttempt(controller.signal), durations.normalMs);
+    const timeoutId = setTimeout(() => void runAttempt(controller.signal), durations.normalMs);
     return () => {
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
       controller.abort();
     };
   }, [attemptIndex]);

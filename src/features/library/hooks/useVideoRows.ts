@@ -16,7 +16,7 @@ export function useVideoRows(): PagedRows {
   const videos = useAppSelector(selectLibraryVideos);
   const { status, hasNextPage } = useAppSelector(selectPaging);
   const [foregroundTimeMs, setForegroundTimeMs] = useState(Date.now);
-  const checkedIds = useRef(new Set<string>());
+  const checkedIdsRef = useRef(new Set<string>());
 
   const needsPage = videos.length === 0 && hasNextPage && status !== "failed";
   useEffect(() => {
@@ -24,8 +24,8 @@ export function useVideoRows(): PagedRows {
   }, [dispatch, needsPage]);
 
   useEffect(() => {
-    const newIds = videos.map(({ id }) => id).filter((id) => !checkedIds.current.has(id));
-    for (const id of newIds) checkedIds.current.add(id);
+    const newIds = videos.map(({ id }) => id).filter((id) => !checkedIdsRef.current.has(id));
+    for (const id of newIds) checkedIdsRef.current.add(id);
     void dispatch(checkVideos(newIds));
   }, [dispatch, videos]);
 

@@ -5,8 +5,8 @@ import { Banner } from "@/components/ui/Banner";
 import { CloseRoute } from "@/components/ui/CloseRoute";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { getDeletionOutcome } from "@/domain/library";
-import { logError } from "@/lib/logError";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
 import { checkVideos } from "@/store/library/accessThunks";
 import { requestGallerySave } from "@/store/videos/galleryThunks";
@@ -25,6 +25,7 @@ export function DeleteVideoScreen({
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const showToast = useToast();
+  const reportFailure = useFailureToast("deleteVideo", t("library.delete.failed"));
   const video = useAppSelector((state) => selectVideo(state, videoId));
   const isSaving = useAppSelector((state) => selectIsSavingToGallery(state, videoId));
 
@@ -39,8 +40,7 @@ export function DeleteVideoScreen({
       await dispatch(deleteVideo(videoId));
       showToast({ message: t("library.delete.done") });
     } catch (error) {
-      logError("deleteVideo", error);
-      showToast({ message: t("library.delete.failed"), tone: "error" });
+      reportFailure(error);
     }
   }
 
@@ -59,7 +59,7 @@ export function DeleteVideoScreen({
   const outcome = getDeletionOutcome(video);
   const isOnlyCopy = outcome === "onlyCopyLost";
   const saveAction = {
-    label: t("library.gallerySave.action"),
+    label: t("common.saveToGallery"),
     onPress: () => void saveToGallery(),
   };
 
@@ -76,7 +76,7 @@ export function DeleteVideoScreen({
       onClosed={navigation.goBack}
     >
       <VideoCard video={video} />
-      {isOnlyCopy && isSaving && <Banner tone="info" message={t("library.gallerySave.running")} />}
+      {isOnlyCopy && isSaving && <Banner message={t("library.gallerySave.running")} />}
     </ConfirmSheet>
   );
 }

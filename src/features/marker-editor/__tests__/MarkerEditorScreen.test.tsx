@@ -48,7 +48,7 @@ describe("the note", () => {
 
     await pressSheetButton("Save");
 
-    expect(screen.getByText(/Couldn’t save/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("reach further");
   });
 });
@@ -135,7 +135,7 @@ describe("student tags", () => {
 });
 
 describe("Cancel", () => {
-  it("closes an unchanged editor without a question", async () => {
+  it("closes an unchanged editor without a confirmation", async () => {
     await openEditor();
 
     await pressSheetButton("Cancel");

@@ -44,7 +44,7 @@ export function MarkerEditorSheet({
       {video.status === "ready" && (
         <IconButton
           icon={Share03Icon}
-          label={t("markerEditor.share")}
+          label={t("common.shareHighlight")}
           color="primary"
           onPress={editor.handleShare}
         />

@@ -55,7 +55,7 @@ export function StudentTags({
         {newName === null && (
           <Chip
             label={t("markerEditor.newStudent")}
-            aria-label={t("markerEditor.addStudent")}
+            aria-label={t("common.addStudent")}
             icon={Add01Icon}
             onPress={() => onNewNameChange("")}
           />

@@ -41,7 +41,7 @@ describe("drawings", () => {
     expect(layerCounts).toEqual([0, 1, 1, 0]);
   });
 
-  it("zooms a drawing with the frame but keeps it out of the mirrored view", async () => {
+  it("renders a drawing inside the zoomed view", async () => {
     await openPlayer({ video: { markers, isMirrored: true } });
 
     await pressButton("Next marker");
@@ -49,7 +49,15 @@ describe("drawings", () => {
     expect(
       within(screen.getByTestId("video-frame")).getByTestId("drawing-layer"),
     ).toBeOnTheScreen();
-    expect(within(screen.getByTestId("video-picture")).queryByTestId("drawing-layer")).toBeNull();
+  });
+
+  it("renders a drawing outside the mirrored view", async () => {
+    await openPlayer({ video: { markers, isMirrored: true } });
+
+    await pressButton("Next marker");
+
+    expect(screen.getByTestId("drawing-layer")).toBeOnTheScreen();
+    expect(within(screen.getByTestId("video-surface")).queryByTestId("drawing-layer")).toBeNull();
   });
 
   it.each([

@@ -9,7 +9,7 @@ import { resizeWindow, WINDOW_SIZES } from "@test/window";
 
 import { getButton, queryButton } from "./playerDriver";
 
-describe("on a short screen", () => {
+describe("in the compact layout", () => {
   it("keeps the tools behind one button", async () => {
     await resizeWindow({ width: 360, height: 640 });
     await openPlayer();

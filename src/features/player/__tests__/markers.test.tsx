@@ -42,17 +42,14 @@ describe("Add marker", () => {
     expect(getVideoPlayer().playing).toBe(false);
   });
 
-  it("opens a marker within 1 s and says so", async () => {
+  it("opens an existing marker within 1 s, with a toast", async () => {
     await openPlayer();
     await scrubTimeline(19_000);
 
     await pressButton("Add marker");
 
     expect(screen.getByDisplayValue("00:20.0")).toBeOnTheScreen();
-    // The modal editor hides the toast from queries; a screen reader gets an announcement.
-    expect(
-      screen.getByText("Marker 2 is already here", { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("Marker 2 is already here")).toBeOnTheScreen();
   });
 
   it("treats a double press as one", async () => {

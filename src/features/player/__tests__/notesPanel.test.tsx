@@ -35,19 +35,19 @@ describe("the notes panel", () => {
     expect(getNotesPanel().getByText("left arm late")).toBeOnTheScreen();
   });
 
-  it("points to the first marker before it is reached", async () => {
+  it("shows the time of the first marker before it is reached", async () => {
     await openPlayer();
 
     expect(getNotesPanel().getByText("First marker at 00:10.0")).toBeOnTheScreen();
   });
 
-  it("says that a video has no markers", async () => {
+  it("shows the empty state for a video without markers", async () => {
     await openPlayer({ video: { markers: [] } });
 
     expect(getNotesPanel().getByText("No markers yet")).toBeOnTheScreen();
   });
 
-  it("removes a hint that covers the picture once playback starts", async () => {
+  it("removes a hint that covers the frame once playback starts", async () => {
     await openPlayer({ video: { width: 1080, height: 1920, markers: [] } });
 
     await pressButton("Play");

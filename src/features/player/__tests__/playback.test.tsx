@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
+import { performAccessibilityAction } from "@test/accessibilityAction";
 import { performGesture } from "@test/gestures";
 import { configureVideoMock, getOpenVideoPlayers, getVideoPlayer } from "@test/mocks/expoVideo";
 import { openPlayer, openVideoFromLibrary } from "@test/openPlayer";
@@ -7,13 +8,6 @@ import { advanceTime, pressButton } from "@test/renderApp";
 import { getTickTimesMs, scrubTimeline, startScrubbing, tapTimeline } from "@test/timeline";
 
 import { getButton, getNotesPanel } from "./playerDriver";
-
-async function performAccessibilityAction(name: string, actionName: string) {
-  await fireEvent(screen.getByRole("adjustable", { name }), "accessibilityAction", {
-    nativeEvent: { actionName },
-  });
-  await advanceTime(0);
-}
 
 describe("transport controls", () => {
   it("shows the position while the video plays", async () => {
@@ -25,7 +19,7 @@ describe("transport controls", () => {
     expect(screen.getByLabelText("00:02.5")).toBeOnTheScreen();
   });
 
-  it("plays on a tap on the picture", async () => {
+  it("plays on a tap on the frame", async () => {
     await openPlayer();
 
     await performGesture("stage-tap");
@@ -165,14 +159,14 @@ describe("the timeline", () => {
     expect(getVideoPlayer()).toMatchObject({ positionMs: 45_000, playing: false });
   });
 
-  it("shows a time bubble for the length of a drag", async () => {
+  it("shows a time tooltip during a drag", async () => {
     await openPlayer();
 
     const endGesture = await startScrubbing(41_500);
-    expect(within(screen.getByTestId("time-bubble")).getByLabelText("00:41.5")).toBeOnTheScreen();
+    expect(within(screen.getByTestId("time-tooltip")).getByLabelText("00:41.5")).toBeOnTheScreen();
 
     await endGesture();
-    expect(screen.queryByTestId("time-bubble")).toBeNull();
+    expect(screen.queryByTestId("time-tooltip")).toBeNull();
   });
 
   it("lets a screen reader adjust the position", async () => {

@@ -131,14 +131,14 @@ describe("Loop", () => {
 });
 
 describe("Mirror", () => {
-  it("flips the picture, also after a relaunch", async () => {
+  it("flips the frame, also after a relaunch", async () => {
     const { relaunchApp } = await openPlayer();
     await pressButton("Mirror");
 
     await relaunchApp();
     await openVideoFromLibrary();
 
-    expect(screen.getByTestId("video-picture")).toHaveStyle({ transform: [{ scaleX: -1 }] });
+    expect(screen.getByTestId("video-surface")).toHaveStyle({ transform: [{ scaleX: -1 }] });
   });
 });
 
@@ -165,7 +165,7 @@ describe("zoom", () => {
     expectZoom(4, 0);
   });
 
-  it("pans the zoomed picture", async () => {
+  it("pans the zoomed frame", async () => {
     await openZoomedPlayer(2);
 
     await performGesture("stage-pan", [

@@ -101,7 +101,7 @@ describe("an unavailable video", () => {
     );
   });
 
-  it("says that a recording that left no file could not be recovered", async () => {
+  it("reports that a recording without a file could not be recovered", async () => {
     const { database, relaunchApp } = await openPlayer({ video: { location: "none" } });
     await database.videos.update(PLAYER_VIDEO_ID, { sizeBytes: 0 });
 
@@ -151,7 +151,7 @@ describe("an unavailable video", () => {
   });
 });
 
-describe("a recording that stopped by itself", () => {
+describe("a recording that stopped automatically", () => {
   it.each([
     { stopReason: "call", text: /A call stopped/ },
     { stopReason: "background", text: /Leaving the app/ },

@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/Text";
 import {
   createThemedStyles,
   durations,
+  iconSizes,
   MAX_CONTROL_FONT_SCALE,
   radii,
   shadows,
@@ -128,16 +129,16 @@ export function LandscapeControls({
           <Timeline style={styles.timeline} />
           <IconButton
             icon={LocationAdd01Icon}
-            label={t("player.addMarker")}
+            label={t("common.addMarker")}
             variant="marker"
             size={BAR_BUTTON_SIZE}
-            iconSize={24}
+            iconSize={iconSizes.xl}
             haptic="light"
             onPress={addMarkerAtPosition}
           />
         </View>
       </Animated.View>
-      {/* A screen reader cannot tap the picture, so it gets a button in the bar's position. */}
+      {/* A screen reader cannot tap the frame, so it gets a button in the bar's position. */}
       {!isVisible && (
         <ScalePressable
           aria-label={t("player.showControls")}

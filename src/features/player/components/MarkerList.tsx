@@ -1,17 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useToast } from "@/components/ui/ToastProvider";
+import { useMarkerDeletedToast } from "@/components/media/useMarkerDeletedToast";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import type { NumberedMarker } from "@/domain/marker";
 import { createDoubleTapDetector } from "@/lib/doubleTap";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMarker, restoreMarker } from "@/store/markers/markerThunks";
 import { spacing } from "@/theme";
 
-import { useFailureToast } from "../hooks/useFailureToast";
-import { useFollowMarker } from "../hooks/useFollowMarker";
+import { useScrollToMarker } from "../hooks/useScrollToMarker";
 import { MarkerRow } from "./MarkerRow";
 
 type MarkerListProps = {
@@ -33,27 +32,20 @@ export function MarkerList({
   onPress,
   onEdit,
 }: MarkerListProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const showToast = useToast();
-  const reportFailure = useFailureToast();
+  const showDeletedToast = useMarkerDeletedToast();
+  const reportFailure = useFailureToast("deleteMarker");
   const [detectDoubleTap] = useState(createDoubleTapDetector);
 
-  const { listRef, onLoad, stopFollowing } = useFollowMarker(markers, currentMarkerId);
+  const { listRef, onLoad, stopAutoScroll } = useScrollToMarker(markers, currentMarkerId);
 
   async function deleteWithUndo(marker: NumberedMarker): Promise<void> {
     // The next row's Delete button moves under the finger, and Undo restores only one marker.
     if (detectDoubleTap()) return;
 
     await dispatch(deleteMarker(marker));
-    showToast({
-      message: t("markerEditor.deleted", { number: marker.number }),
-      action: {
-        label: t("common.undo"),
-        onPress: () => void dispatch(restoreMarker(marker)).catch(reportFailure),
-      },
-    });
+    showDeletedToast(marker.number, () => dispatch(restoreMarker(marker)));
   }
 
   return (
@@ -67,7 +59,7 @@ export function MarkerList({
       indicatorStyle="white"
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={onLoad}
-      onScrollBeginDrag={stopFollowing}
+      onScrollBeginDrag={stopAutoScroll}
       renderItem={({ item: marker }) => (
         <MarkerRow
           marker={marker}

@@ -78,7 +78,7 @@ export function MarkerListSheet({
           message={t("player.list.emptyMessage")}
         >
           <Button
-            label={t("player.addMarker")}
+            label={t("common.addMarker")}
             icon={LocationAdd01Icon}
             variant="marker"
             onPress={() => sheet.closeThen(addMarkerAtPosition)}

@@ -15,7 +15,7 @@ import type { NumberedMarker } from "@/domain/marker";
 import { formatTimecode } from "@/domain/timecode";
 import { createThemedStyles, iconSizes, radii, spacing } from "@/theme";
 
-import { describeMarker, getNoteText, hasNote } from "../markerText";
+import { getMarkerAccessibilityLabel, getNoteOrPlaceholder, hasNote } from "../markerText";
 
 const NUMBER_SIZE = 32;
 const COLLAPSED_NOTE_LINE_COUNT = 3;
@@ -44,7 +44,7 @@ export function MarkerRow({
   return (
     <View style={[styles.row, isCurrent && styles.currentRow]}>
       <ScalePressable
-        aria-label={describeMarker(marker, t)}
+        aria-label={getMarkerAccessibilityLabel(marker, t)}
         aria-selected={isCurrent}
         style={styles.summary}
         onPress={onPress}
@@ -74,7 +74,7 @@ export function MarkerRow({
             color={hasNote(marker) ? "text" : "textMuted"}
             numberOfLines={isNoteExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}
           >
-            {getNoteText(marker, t)}
+            {getNoteOrPlaceholder(marker, t)}
           </Text>
         </View>
       </ScalePressable>

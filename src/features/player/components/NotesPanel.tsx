@@ -10,7 +10,7 @@ import { createThemedStyles, radii, shadows, spacing, typography } from "@/theme
 
 import { usePanelDrag } from "../hooks/usePanelDrag";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
-import { getNoteText, hasNote } from "../markerText";
+import { getNoteOrPlaceholder, hasNote } from "../markerText";
 import type { PanelPlacement } from "../panelPlacement";
 import { NotesPanelHeader } from "./NotesPanelHeader";
 import { NotesPanelHint } from "./NotesPanelHint";
@@ -29,10 +29,10 @@ export function NotesPanel({ placement, isHidden }: NotesPanelProps): ReactEleme
   const styles = useStyles();
   const { filter } = useReview();
   const marker = usePlaybackSelector((state) => findCurrentMarker(filter.markers, state));
-  // A hint that covers the picture is shown only until the user starts watching.
+  // A hint that covers the frame is shown only until the user starts watching.
   const isHintVisible = usePlaybackSelector(
     ({ positionMs, status }) =>
-      !placement.isOverPicture || (positionMs === 0 && status !== "playing"),
+      !placement.isOverFrame || (positionMs === 0 && status !== "playing"),
   );
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isNoteScrollable, setIsNoteScrollable] = useState(false);
@@ -79,7 +79,7 @@ export function NotesPanel({ placement, isHidden }: NotesPanelProps): ReactEleme
                 color={hasNote(marker) ? "onStage" : "onStageMuted"}
                 style={styles.note}
               >
-                {getNoteText(marker, t)}
+                {getNoteOrPlaceholder(marker, t)}
               </Text>
             </ScrollView>
           </View>

@@ -33,7 +33,7 @@ export function NotesPanelHeader({
       <Pill
         label={t("player.panel.position", { number: marker.number, total: allMarkers.length })}
         tone="marker"
-        size="small"
+
         style={styles.position}
       />
       <Text variant="label" color="textSecondary" style={styles.time}>

@@ -46,7 +46,7 @@ function MarkerDrawing({
 
 export function PlayerStage({
   player,
-  layout: { isLandscape, isShort, margins },
+  layout: { isLandscape, isCompact, margins },
   isListOpen,
   onTap,
 }: PlayerStageProps): ReactElement {
@@ -65,7 +65,7 @@ export function PlayerStage({
       <StageStatus frame={frame} />
       {!isLandscape && !isListOpen && (
         <StageBadges
-          areToolsHidden={isShort}
+          areToolsHidden={isCompact}
           style={[styles.badges, { top: frame.y + spacing.sm }]}
         />
       )}

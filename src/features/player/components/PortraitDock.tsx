@@ -22,33 +22,33 @@ const PLAY_BUTTON_SIZE = 60;
 
 type PortraitDockProps = {
   /** Collapses the tool and volume rows behind one button. */
-  isShort: boolean;
+  isCompact: boolean;
   onOpenList: () => void;
 };
 
-export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactElement {
+export function PortraitDock({ isCompact, onOpenList }: PortraitDockProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { allMarkers, filter, addMarkerAtPosition } = useReview();
   const [areToolsExpanded, setAreToolsExpanded] = useState(false);
   const markerCountText = formatMarkerCount(filter.markers.length, allMarkers.length, t);
-  const buttonSize = isShort ? "medium" : "large";
+  const buttonSize = isCompact ? "medium" : "large";
 
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <Timeline style={styles.timeline} />
       <TransportControls
-        playButtonSize={isShort ? sizes.control : PLAY_BUTTON_SIZE}
+        playButtonSize={isCompact ? sizes.control : PLAY_BUTTON_SIZE}
         buttonStyle={styles.transportButton}
       />
-      {(!isShort || areToolsExpanded) && (
+      {(!isCompact || areToolsExpanded) && (
         <ReviewTools>
           <VolumeControl />
         </ReviewTools>
       )}
-      <View style={[styles.actions, isShort && styles.shortActions]}>
-        {isShort && (
+      <View style={[styles.actions, isCompact && styles.compactActions]}>
+        {isCompact && (
           <IconButton
             icon={SlidersHorizontalIcon}
             label={t("player.tools.label")}
@@ -67,15 +67,15 @@ export function PortraitDock({ isShort, onOpenList }: PortraitDockProps): ReactE
               : markerCountText
           }
           aria-label={markerCountText}
-          icon={isShort ? undefined : LeftToRightListBulletIcon}
+          icon={isCompact ? undefined : LeftToRightListBulletIcon}
           variant={filter.student ? "tinted" : "neutral"}
           size={buttonSize}
           style={styles.action}
           onPress={onOpenList}
         />
         <Button
-          label={t("player.addMarker")}
-          icon={isShort ? undefined : LocationAdd01Icon}
+          label={t("common.addMarker")}
+          icon={isCompact ? undefined : LocationAdd01Icon}
           variant="marker"
           size={buttonSize}
           haptic="light"
@@ -99,6 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   timeline: { marginHorizontal: -TRACK_INSET, marginBottom: spacing.xs },
   transportButton: { flex: 1 },
   actions: { flexDirection: "row", gap: spacing.sm },
-  shortActions: { marginTop: spacing.xs },
+  compactActions: { marginTop: spacing.xs },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 }));

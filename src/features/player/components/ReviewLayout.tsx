@@ -51,7 +51,7 @@ export function ReviewLayout({ player }: { player: VideoPlayer }): ReactElement 
           />
         ) : (
           <View style={[styles.dockArea, isListOpen && { height: markerListHeight + spacing.sm }]}>
-            <PortraitDock isShort={layout.isShort} onOpenList={() => setIsListOpen(true)} />
+            <PortraitDock isCompact={layout.isCompact} onOpenList={() => setIsListOpen(true)} />
           </View>
         )}
       </Screen>

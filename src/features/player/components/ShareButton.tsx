@@ -18,7 +18,7 @@ export function ShareButton({ videoId, studentId, variant }: ShareButtonProps): 
   return (
     <IconButton
       icon={Share03Icon}
-      label={t("player.share")}
+      label={t("common.share")}
       variant={variant}
       iconSize={22}
       onPress={() => navigation.navigate("Share", { videoId, studentId })}

@@ -37,7 +37,7 @@ function FilterPill({ name, onClear }: { name: string; onClear: () => void }): R
 }
 
 type StageBadgesProps = {
-  /** If true, a badge stands in for the Mirror tool: left and right in a note depend on it. */
+  /** If true, a badge shows that Mirror is on: left and right in a note depend on it. */
   areToolsHidden: boolean;
   style?: StyleProp<ViewStyle>;
 };

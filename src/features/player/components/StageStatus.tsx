@@ -10,7 +10,7 @@ import { useTheme } from "@/theme";
 
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 
-/** Covers the picture while the video loads, and offers a replay once it has ended. */
+/** Covers the frame while the video loads, and offers a replay once it has ended. */
 export function StageStatus({ frame }: { frame: Rect }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();

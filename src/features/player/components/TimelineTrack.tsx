@@ -13,7 +13,7 @@ import { createThemedStyles, radii, shadows } from "@/theme";
 import { usePlaybackSelector, useReview } from "../hooks/useReview";
 import { useTimelineGesture } from "../hooks/useTimelineGesture";
 import { TRACK_AREA_HEIGHT, TRACK_CENTER_Y, TRACK_INSET } from "../timelineMetrics";
-import { TimeBubble } from "./TimeBubble";
+import { TimeTooltip } from "./TimeTooltip";
 import { TimelineMarks } from "./TimelineMarks";
 
 const TRACK_HEIGHT = 4;
@@ -52,7 +52,7 @@ export function TimelineTrack(): ReactElement {
             <Animated.View style={[styles.progress, thumbStyle]} />
           </View>
           <Animated.View style={[styles.thumb, thumbStyle]} />
-          {isScrubbing && <TimeBubble centerX={thumbX} trackWidth={width} />}
+          {isScrubbing && <TimeTooltip centerX={thumbX} trackWidth={width} />}
         </View>
       </View>
     </GestureDetector>

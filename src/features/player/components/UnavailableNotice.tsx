@@ -2,7 +2,7 @@ import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import CloudDownloadIcon from "@hugeicons/core-free-icons/CloudDownloadIcon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import VideoOffIcon from "@hugeicons/core-free-icons/VideoOffIcon";
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 

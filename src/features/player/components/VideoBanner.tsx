@@ -38,7 +38,7 @@ export function VideoBanner({
     await dispatch(requestGallerySave(id));
     const failure = selectVideo(store.getState(), id)?.gallerySaveFailure;
     if (failure === null) {
-      showToast({ message: t("player.gallery.saved"), tone: "success" });
+      showToast({ message: t("common.savedToGallery"), tone: "success" });
     } else if (failure !== "galleryDenied") {
       showToast({ message: t("player.gallery.failed"), tone: "error" });
     }
@@ -56,7 +56,7 @@ export function VideoBanner({
     );
   }
   if (gallerySaveFailure === null || isGalleryFailureDismissed) return null;
-  if (isSaving) return <Banner message={t("player.gallery.saving")} style={style} />;
+  if (isSaving) return <Banner message={t("common.savingToGallery")} style={style} />;
 
   return (
     <Banner
@@ -64,7 +64,7 @@ export function VideoBanner({
       title={t("player.gallery.title")}
       message={t(`player.gallery.${gallerySaveFailure}`)}
       action={{
-        label: t("player.gallery.save"),
+        label: t("common.saveToGallery"),
         onPress: () => void saveToGallery().catch(reportFailure),
       }}
       style={style}

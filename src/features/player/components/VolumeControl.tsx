@@ -36,7 +36,7 @@ export function VolumeControl(): ReactElement {
         {...SETTING_RANGES.volume}
         label={t("player.volume")}
         value={storedVolume}
-        valueText={t("player.volumeValue", { percent: Math.round(storedVolume * 100) })}
+        valueText={t("common.percent", { percent: Math.round(storedVolume * 100) })}
         color="textMuted"
         style={styles.slider}
         onChange={playback.setVolume}

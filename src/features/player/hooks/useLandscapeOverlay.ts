@@ -6,8 +6,8 @@ const HIDE_DELAY_MS = 3000;
 
 type Popover = "volume" | "tools";
 
-/** An open popover keeps the controls visible. A new object restarts the delay. */
-type OverlayState = { mode: "hidden" | "visible" | Popover };
+/** An open popover keeps the controls visible. */
+type OverlayMode = "hidden" | "visible" | Popover;
 
 export type LandscapeOverlay = {
   isVisible: boolean;
@@ -20,30 +20,30 @@ export type LandscapeOverlay = {
 
 /** The visibility of the landscape controls, which fade after `HIDE_DELAY_MS` of playback. */
 export function useLandscapeOverlay(isEnabled: boolean): LandscapeOverlay {
-  const [state, setState] = useState<OverlayState>({ mode: "visible" });
+  const [mode, setMode] = useState<OverlayMode>("visible");
+  const [delayRestartCount, setDelayRestartCount] = useState(0);
   const isAutoHiding = usePlaybackSelector(
     ({ status, isScrubbing }) => isEnabled && status === "playing" && !isScrubbing,
   );
-  const { mode } = state;
 
   useEffect(() => {
-    if (!isAutoHiding || state.mode !== "visible") return undefined;
-    const timeoutId = setTimeout(() => setState({ mode: "hidden" }), HIDE_DELAY_MS);
+    if (!isAutoHiding || mode !== "visible") return undefined;
+    const timeoutId = setTimeout(() => setMode("hidden"), HIDE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isAutoHiding, state]);
+  }, [isAutoHiding, mode, delayRestartCount]);
 
   // The controls return when playback pauses or ends.
   const [wasAutoHiding, setWasAutoHiding] = useState(isAutoHiding);
   if (wasAutoHiding !== isAutoHiding) {
     setWasAutoHiding(isAutoHiding);
-    if (mode === "hidden") setState({ mode: "visible" });
+    if (mode === "hidden") setMode("visible");
   }
 
   return {
     isVisible: !isEnabled || mode !== "hidden",
     popover: mode === "hidden" || mode === "visible" ? null : mode,
-    togglePopover: (popover) => setState({ mode: mode === popover ? "visible" : popover }),
-    restartHideDelay: () => setState((current) => ({ ...current })),
-    handleStageTap: () => setState({ mode: mode === "visible" ? "hidden" : "visible" }),
+    togglePopover: (popover) => setMode(mode === popover ? "visible" : popover),
+    restartHideDelay: () => setDelayRestartCount((count) => count + 1),
+    handleStageTap: () => setMode(mode === "visible" ? "hidden" : "visible"),
   };
 }

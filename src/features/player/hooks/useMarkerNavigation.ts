@@ -14,7 +14,7 @@ import {
 import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settings/settingsSlice";
 
-import { describeMarker } from "../markerText";
+import { getMarkerAccessibilityLabel } from "../markerText";
 import type { PlaybackController } from "../playback/playbackController";
 
 export type MarkerNavigation = {
@@ -76,7 +76,7 @@ export function useMarkerNavigation(
     if (!marker) return;
     jumpToMarker(marker);
     // Focus stays on the button, so a screen reader would not read the notes panel.
-    AccessibilityInfo.announceForAccessibility(describeMarker(marker, t));
+    AccessibilityInfo.announceForAccessibility(getMarkerAccessibilityLabel(marker, t));
   }
 
   function skipSeconds(offsetSec: number): void {

@@ -9,7 +9,7 @@ import { useLifecycleListener } from "@/store/useLifecycleListener";
 import { ignoreCommandsAfterDisconnect } from "../playback/ignoreCommandsAfterDisconnect";
 import { createPlaybackController, type PlaybackController } from "../playback/playbackController";
 
-/** Controls `player` at the stored volume, and pauses it when the Player is not in front. */
+/** Controls `player` at the stored volume, and pauses it on blur and in the background. */
 export function usePlayback(
   player: VideoPlayer,
   durationMs: number,

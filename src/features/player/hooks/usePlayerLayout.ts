@@ -11,10 +11,10 @@ const MAX_STAGE_RATIO_ABOVE_LIST = 0.36;
 
 export type PlayerLayout = {
   isLandscape: boolean;
-  isShort: boolean;
+  isCompact: boolean;
   /** The distance of the landscape controls from each edge of the screen. */
   margins: EdgeInsets;
-  /** In portrait, the list leaves the whole picture visible above it. */
+  /** In portrait, the list leaves the whole frame visible above it. */
   markerListHeight: number;
 };
 
@@ -31,7 +31,7 @@ export function usePlayerLayout(videoSize: Size): PlayerLayout {
 
   return {
     isLandscape,
-    isShort: height - insets.top - insets.bottom < MIN_FULL_DOCK_SCREEN_HEIGHT,
+    isCompact: height - insets.top - insets.bottom < MIN_FULL_DOCK_SCREEN_HEIGHT,
     margins: {
       top: Math.max(insets.top, spacing.lg),
       right: Math.max(insets.right, spacing.lg),

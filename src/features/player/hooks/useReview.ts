@@ -9,7 +9,7 @@ import type { MarkerActions } from "./useMarkerActions";
 import type { MarkerNavigation } from "./useMarkerNavigation";
 import type { StudentFilter } from "./useStudentFilter";
 
-/** What the parts of the Player share. Nothing in it changes as the video plays. */
+/** The state and actions that the Player's components share. None changes during playback. */
 type Review = MarkerActions &
   MarkerNavigation & {
     video: Video;
@@ -22,7 +22,7 @@ export const ReviewContext = createContext<Review | null>(null);
 
 export function useReview(): Review {
   const review = use(ReviewContext);
-  if (!review) throw new Error("useReview requires a ReviewProvider");
+  if (!review) throw new Error("useReview requires a ReviewContext provider");
   return review;
 }
 

@@ -13,7 +13,7 @@ type LoadStatus = "loading" | "loaded" | "failed";
  * Loads a video, its markers and its availability into the store, and checks the availability again
  * on foreground. The app's copy of the file is retained while the caller is mounted.
  */
-export function useVideoLoader(videoId: string): { status: LoadStatus; reload: () => void } {
+export function useVideoLoader(videoId: string): { status: LoadStatus; reloadVideo: () => void } {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<LoadStatus>("loading");
 
@@ -32,5 +32,5 @@ export function useVideoLoader(videoId: string): { status: LoadStatus; reload: (
 
   useLifecycleListener("active", () => void dispatch(checkVideos([videoId])));
 
-  return { status, reload: () => setStatus("loading") };
+  return { status, reloadVideo: () => setStatus("loading") };
 }

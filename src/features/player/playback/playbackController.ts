@@ -68,7 +68,7 @@ export function createPlaybackController(
   const seeker = createSeeker(player);
   const listeners = new Set<() => void>();
   let state = INITIAL_PLAYBACK_STATE;
-  let systemPauseTimer: ReturnType<typeof setTimeout> | undefined;
+  let systemPauseTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function dispatch(event: PlaybackEvent): void {
     state = transitionPlayback(state, event);
@@ -88,7 +88,7 @@ export function createPlaybackController(
   }
 
   function startPlayer(): void {
-    clearTimeout(systemPauseTimer);
+    clearTimeout(systemPauseTimeoutId);
     // Setting `playbackRate` starts a paused iOS player, so it is set only here.
     player.playbackRate = state.speed;
     player.play();
@@ -177,10 +177,10 @@ export function createPlaybackController(
 
   /** Follows a change by the system, such as a call or a headphone button; not one by buffering. */
   function handlePlayingChange({ isPlaying }: { isPlaying: boolean }): void {
-    clearTimeout(systemPauseTimer);
+    clearTimeout(systemPauseTimeoutId);
     if (isPlaying && state.status === "paused") dispatch({ type: "play" });
     if (isPlaying || !isAdvancing()) return;
-    systemPauseTimer = setTimeout(() => {
+    systemPauseTimeoutId = setTimeout(() => {
       if (isAdvancing() && player.status === "readyToPlay") pause();
     }, SYSTEM_PAUSE_DEBOUNCE_MS);
   }
@@ -221,7 +221,7 @@ export function createPlaybackController(
     handleStatus(player.status);
 
     return () => {
-      clearTimeout(systemPauseTimer);
+      clearTimeout(systemPauseTimeoutId);
       seeker.cancelThrottledSeek();
       for (const subscription of subscriptions) subscription.remove();
     };

@@ -4,7 +4,7 @@ import { seekPlayer } from "@/components/media/seekPlayer";
 import { isPositionInRange } from "@/domain/markerNavigation";
 
 const THROTTLE_INTERVAL_MS = 80;
-const LANDING_WINDOW_MS = 500;
+const TARGET_TOLERANCE_MS = 500;
 const SEEK_TIMEOUT_MS = 2000;
 
 type Seeker = {
@@ -16,15 +16,15 @@ type Seeker = {
   confirmPosition: (positionMs: number) => boolean;
 };
 
-/** expo-video does not signal the end of a seek, so a position near its target stands for that. */
+/** expo-video does not signal the end of a seek, so a position near its target confirms it. */
 export function createSeeker(player: Pick<VideoPlayer, "currentTime">): Seeker {
   let pendingSeek: { targetMs: number; deadlineMs: number } | null = null;
   let throttledTargetMs: number | null = null;
-  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+  let throttleTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function cancelThrottledSeek(): void {
-    clearTimeout(throttleTimer);
-    throttleTimer = undefined;
+    clearTimeout(throttleTimeoutId);
+    throttleTimeoutId = undefined;
     throttledTargetMs = null;
   }
 
@@ -35,13 +35,13 @@ export function createSeeker(player: Pick<VideoPlayer, "currentTime">): Seeker {
   }
 
   function seekThrottled(timeMs: number): void {
-    if (throttleTimer !== undefined) {
+    if (throttleTimeoutId !== undefined) {
       throttledTargetMs = timeMs;
       return;
     }
     seek(timeMs);
-    throttleTimer = setTimeout(() => {
-      throttleTimer = undefined;
+    throttleTimeoutId = setTimeout(() => {
+      throttleTimeoutId = undefined;
       if (throttledTargetMs !== null) seekThrottled(throttledTargetMs);
     }, THROTTLE_INTERVAL_MS);
   }
@@ -50,9 +50,10 @@ export function createSeeker(player: Pick<VideoPlayer, "currentTime">): Seeker {
     if (!pendingSeek) return true;
 
     const { targetMs, deadlineMs } = pendingSeek;
-    const landingRange = { startMs: targetMs, endMs: targetMs + LANDING_WINDOW_MS };
-    if (!isPositionInRange(positionMs, landingRange) && performance.now() < deadlineMs)
+    const targetRange = { startMs: targetMs, endMs: targetMs + TARGET_TOLERANCE_MS };
+    if (!isPositionInRange(positionMs, targetRange) && performance.now() < deadlineMs) {
       return false;
+    }
     pendingSeek = null;
     return true;
   }

@@ -17,7 +17,7 @@ function PlayerContent({
   markerId,
   studentId,
 }: PlayerScreenProps["route"]["params"]): ReactElement {
-  const { status, reload } = useVideoLoader(videoId);
+  const { status, reloadVideo } = useVideoLoader(videoId);
   const video = useAppSelector((state) => selectVideo(state, videoId));
   const availability = useAppSelector((state) => selectVideoAvailability(state, videoId));
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
@@ -27,13 +27,13 @@ function PlayerContent({
     setHasPlaybackFailed(true);
     setResumePositionMs(positionMs);
     // The cause may be a file that was deleted, which has its own state.
-    reload();
+    reloadVideo();
   }
 
   // An unavailable file explains the failure, so the video plays again once the file is back.
   if (hasPlaybackFailed && availability !== "available") setHasPlaybackFailed(false);
 
-  if (status === "failed") return <LoadFailure onRetry={reload} />;
+  if (status === "failed") return <LoadFailure onRetry={reloadVideo} />;
   // A deleted video leaves the store while its screen is still closing.
   if (status === "loading" || !video) return <PlayerSkeleton />;
 

@@ -33,7 +33,7 @@ describe("a running import", () => {
     expect(screen.getByText(/^1 marker · \d/)).toBeOnTheScreen();
   });
 
-  it("keeps the screen on until it ends", async () => {
+  it("keeps the screen awake until it ends", async () => {
     const { services, resumeChecksum } = await renderRunningImport();
     expect(services.device.keepAwakeCount).toBe(1);
 
@@ -93,7 +93,7 @@ describe("a package that is larger than the free space", () => {
 describe("a package with an over-long note", () => {
   const markers = [{ timeMs: 0, note: "a".repeat(2001) }];
 
-  it("is imported only after the user agrees to shorten it", async () => {
+  it("is imported only after the truncation is confirmed", async () => {
     const { database } = await renderWithDelivery(await createPackage({ markers }));
     await screen.findByText(/^1 note is over 2,000 characters\./);
     expect(await listReceivedTitles(database)).toEqual([]);

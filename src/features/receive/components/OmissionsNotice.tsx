@@ -26,7 +26,7 @@ export function OmissionsNotice({ omissions, onOpen }: OmissionsNoticeProps): Re
         <Banner
           tone="warning"
           title={t("receive.omissions.pastEndTitle", { count: pastEndMarkerCount })}
-          message={t("receive.omissions.pastEndMessage")}
+          message={t("common.timePastEnd")}
         />
       )}
       {invalidDrawingCount > 0 && (

@@ -41,7 +41,7 @@ export function useIncomingPackages(): void {
   const navigation = useNavigation();
   const showToast = useToast();
   const { incomingFiles } = useServices();
-  const queuedUris = useRef(new Set<string>());
+  const queuedUrisRef = useRef(new Set<string>());
 
   const isRecording = useAppSelector(selectIsRecording);
   // A file that arrived during an export also waits until the user has left the export's result.
@@ -50,7 +50,7 @@ export function useIncomingPackages(): void {
   );
 
   const openFile = useEffectEvent((uri: string) => {
-    queuedUris.current.delete(uri);
+    queuedUrisRef.current.delete(uri);
     navigation.dispatch(StackActions.popTo("Tabs"));
     navigation.navigate("ReceivePackage", { uri, isDelivered: true });
   });
@@ -60,7 +60,7 @@ export function useIncomingPackages(): void {
     if (isReceiving(state, uri)) return;
 
     if (isRecording || isExporting || hasRoute(state, UNINTERRUPTIBLE_ROUTES)) {
-      queuedUris.current.add(uri);
+      queuedUrisRef.current.add(uri);
       showToast({ message: t("receive.queued") });
     } else {
       openFile(uri);
@@ -78,7 +78,7 @@ export function useIncomingPackages(): void {
   );
 
   useEffect(() => {
-    const [nextUri] = queuedUris.current;
+    const [nextUri] = queuedUrisRef.current;
     if (nextUri !== undefined && !isRecording && !isQueueBlocked) openFile(nextUri);
   }, [isQueueBlocked, isRecording]);
 }

@@ -10,9 +10,9 @@ import {
   releaseIncomingFile,
 } from "@/store/receive/receivePackage";
 
-import { describeFailure, type ReceiveFailure } from "../receiveFailure";
+import { getReceiveFailure, type ReceiveFailure } from "../receiveFailure";
 
-type ReceiveState =
+export type ReceiveState =
   | { status: "opening" }
   | { status: "confirming"; summary: PackageSummary; confirm: () => void }
   | { status: "importing"; summary: PackageSummary; progress: number }
@@ -41,7 +41,7 @@ export function useReceivePackage({ uri, isDelivered }: IncomingFile): ReceiveSt
     }
 
     function handleProgress(exactProgress: number): void {
-      // A class reports thousands of values; whole percents limit it to 100 renders.
+      // A large package reports thousands of values; whole percents limit it to 100 renders.
       const progress = Math.floor(exactProgress * 100) / 100;
       setState((current) =>
         current.status === "importing" && current.progress !== progress
@@ -61,8 +61,9 @@ export function useReceivePackage({ uri, isDelivered }: IncomingFile): ReceiveSt
         const result = await dispatch(receivePackage({ uri, isDelivered }, options));
         setState({ status: "done", result });
       } catch (error) {
-        if (!signal.aborted)
-          setState({ status: "failed", failure: describeFailure(error), retry: retryImport });
+        if (!signal.aborted) {
+          setState({ status: "failed", failure: getReceiveFailure(error), retry: retryImport });
+        }
       }
     }
 

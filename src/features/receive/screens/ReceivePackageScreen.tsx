@@ -4,20 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useToast } from "@/components/ui/ToastProvider";
-import type { Omissions } from "@/store/receive/receivedMarkers";
-import type { ReceiveResult } from "@/store/receive/receivePackage";
 
-import { FailureNotice } from "../components/FailureNotice";
-import { OmissionsNotice } from "../components/OmissionsNotice";
-import { ReceiveProgress } from "../components/ReceiveProgress";
-import { ShortenPrompt } from "../components/ShortenPrompt";
+import { ReceiveContent } from "../components/ReceiveContent";
+import { findOmissions } from "../findOmissions";
 import { useReceivePackage } from "../hooks/useReceivePackage";
-
-/** Returns null if the whole package was imported. */
-function findOmissions(result: ReceiveResult): Omissions | null {
-  if (result.outcome !== "imported") return null;
-  return Object.values(result.omissions).some((count) => count > 0) ? result.omissions : null;
-}
 
 export function ReceivePackageScreen({
   navigation,
@@ -34,49 +24,14 @@ export function ReceivePackageScreen({
     showToast({ message: t(`receive.outcomes.${outcome}`), tone: "success" });
   }, [navigation, showToast, state, t]);
 
-  function closeScreen(): void {
-    navigation.goBack();
-  }
-
-  function renderState(): ReactElement | null {
-    switch (state.status) {
-      case "opening":
-        return <ReceiveProgress summary={null} progress={0} onCancel={closeScreen} />;
-      case "confirming":
-        return (
-          <ShortenPrompt summary={state.summary} onConfirm={state.confirm} onCancel={closeScreen} />
-        );
-      case "importing":
-        return (
-          <ReceiveProgress
-            summary={state.summary}
-            progress={state.progress}
-            onCancel={closeScreen}
-          />
-        );
-      case "failed":
-        return (
-          <FailureNotice failure={state.failure} onRetry={state.retry} onClose={closeScreen} />
-        );
-      case "done": {
-        const { videoId } = state.result;
-        const omissions = findOmissions(state.result);
-        return (
-          omissions && (
-            <OmissionsNotice
-              omissions={omissions}
-              onOpen={() => navigation.replace("Player", { videoId })}
-            />
-          )
-        );
-      }
-    }
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t("receive.title")} />
-      {renderState()}
+      <ReceiveContent
+        state={state}
+        onOpenVideo={(videoId) => navigation.replace("Player", { videoId })}
+        onClose={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ describe("Back", () => {
     expect(screen.getByRole("heading", { name: "No videos yet" })).toBeOnTheScreen();
   });
 
-  it("during a recording can be declined", async () => {
+  it("keeps recording when its confirmation is declined", async () => {
     const { camera } = await pressBackDuringRecording();
 
     await pressSheetButton("Keep going");
@@ -29,7 +29,7 @@ describe("Back", () => {
     expect(camera.isRecording()).toBe(true);
   });
 
-  it("during a recording saves it when confirmed", async () => {
+  it("saves the recording when its confirmation is accepted", async () => {
     await pressBackDuringRecording();
 
     await pressSheetButton("Stop and save");
@@ -37,7 +37,7 @@ describe("Back", () => {
     expect(await screen.findByRole("button", { name: "Play" })).toBeOnTheScreen();
   });
 
-  it("stops asking when the recording ends by itself", async () => {
+  it("closes its confirmation when the recording stops automatically", async () => {
     const { device, fileStorage } = await pressBackDuringRecording();
     jest.spyOn(fileStorage, "moveFile").mockReturnValue(new Promise(() => undefined));
 

@@ -126,13 +126,13 @@ describe("a recording", () => {
     expect(screen.getByLabelText("Recording time, 00:03")).toBeOnTheScreen();
   });
 
-  it("keeps the screen on and locks its orientation", async () => {
+  it("keeps the screen awake and locks its orientation", async () => {
     const { device } = await startRecording();
 
     expect(device).toMatchObject({ keepAwakeCount: 1, orientationMode: "locked" });
   });
 
-  it("releases the screen when it has been saved", async () => {
+  it("releases the wake and orientation locks when it has been saved", async () => {
     const { device } = await startRecording();
     await advanceTime(1000);
 

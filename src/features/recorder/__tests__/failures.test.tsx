@@ -29,7 +29,7 @@ describe("the camera permission", () => {
     expect(screen.getByRole("heading", { name: "Before you film" })).toBeOnTheScreen();
   });
 
-  it("when denied, offers the system settings", async () => {
+  it("offers the system settings when denied", async () => {
     const { permissions } = await openWithoutCamera();
 
     await pressButton("Open settings");
@@ -37,7 +37,7 @@ describe("the camera permission", () => {
     expect(permissions.settingsOpenCount).toBe(1);
   });
 
-  it("when denied, offers an import", async () => {
+  it("offers an import when denied", async () => {
     const { gallery } = await openWithoutCamera();
     gallery.setNextPickedVideo(createVideoFile({ durationMs: 60_000 }));
 
@@ -58,20 +58,20 @@ describe("the camera permission", () => {
 });
 
 describe("storage", () => {
-  it("is shown as the recording time that fits", async () => {
+  it("is shown as the recordable duration", async () => {
     await openWithFreeBytes(27e9);
 
     expect(screen.getByText(/Room for about 3 h 20 min$/)).toBeOnTheScreen();
   });
 
-  it("below 500 MB gives a warning and allows a recording", async () => {
+  it("allows a recording, with a warning, below 500 MB", async () => {
     await openWithFreeBytes(420e6);
 
     expect(screen.getByText(/^Only 420 MB is free.* after 2 min/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Start recording" })).toBeEnabled();
   });
 
-  it("below 100 MB prevents a recording and says why", async () => {
+  it("prevents a recording, with the reason, below 100 MB", async () => {
     await openWithFreeBytes(80e6);
 
     expect(screen.getByText("Not enough space to record")).toBeOnTheScreen();
@@ -79,12 +79,12 @@ describe("storage", () => {
   });
 });
 
-describe("a failure", () => {
+describe("failure handling", () => {
   beforeEach(() => {
     silenceWarnings();
   });
 
-  it("to start the camera can be retried", async () => {
+  it("restarts a camera that failed to start on Retry", async () => {
     const services = await createFakeServices();
     services.camera.options.mountError = new Error("the camera is in use");
     await openRecorder({ services });
@@ -95,7 +95,7 @@ describe("a failure", () => {
     expect(screen.getByRole("button", { name: "Start recording" })).toBeEnabled();
   });
 
-  it("to record anything is shown in the Recorder", async () => {
+  it("reports a recording that produced no file", async () => {
     const { camera } = await startRecording();
 
     await act(() => camera.rejectRecording("none"));
@@ -103,7 +103,7 @@ describe("a failure", () => {
     expect(await screen.findByText("Nothing was recorded")).toBeOnTheScreen();
   });
 
-  it("to save can be retried", async () => {
+  it("completes a failed save on Retry", async () => {
     const { fileStorage } = await startRecording();
     jest.spyOn(fileStorage, "moveFile").mockRejectedValueOnce(new Error("I/O error"));
     await advanceTime(1000);
@@ -142,7 +142,7 @@ describe("the end of a recording", () => {
     expect(captureStates).toEqual([{ viewfinder: null, isListening: false }]);
   });
 
-  it("by a call is explained in Player", async () => {
+  it("shows in Player that a call stopped it", async () => {
     const { speechEngine } = await startRecording();
     await advanceTime(1000);
 
@@ -151,7 +151,7 @@ describe("the end of a recording", () => {
     expect(await screen.findByText("A call stopped the recording")).toBeOnTheScreen();
   });
 
-  it("without gallery access is explained in Player", async () => {
+  it("shows in Player that the gallery save was denied", async () => {
     const services = await createFakeServices();
     services.permissions.statuses.gallery = "denied";
     await startRecording({ services });

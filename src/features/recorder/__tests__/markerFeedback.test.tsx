@@ -29,6 +29,7 @@ describe("a new marker", () => {
     await startRecording();
 
     await pressButton("Add marker");
+    // A state change renders at the end of a step, so the fade needs a second one.
     await advanceTime(delayMs - 400);
     await advanceTime(400);
 
@@ -43,7 +44,7 @@ describe("a new marker", () => {
     expect(camera.getViewfinderProps()).toMatchObject({ isTorchOn: false });
   });
 
-  it("blinks the torch for 300 ms when Settings asks for it", async () => {
+  it("blinks the torch for 300 ms when torchBlinkEnabled is true", async () => {
     const { camera } = await startRecording({ settings: { torchBlinkEnabled: true } });
 
     await pressButton("Add marker");
@@ -53,7 +54,7 @@ describe("a new marker", () => {
     expect(camera.getViewfinderProps()).toMatchObject({ isTorchOn: false });
   });
 
-  it("says so when it is merged", async () => {
+  it("shows a toast when it is merged", async () => {
     await startRecording();
     await advanceTime(2000);
 

@@ -17,6 +17,7 @@ describe("the app during a recording", () => {
     );
     await pressButton("Record");
     await pressButton("Start recording");
+    // The second step completes the renders that the first one schedules.
     await advanceTime(2100);
     await advanceTime(200);
     onRender.mockClear();

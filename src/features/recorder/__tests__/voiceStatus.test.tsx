@@ -18,7 +18,7 @@ async function openWithoutMicrophone() {
 }
 
 describe("the voice indicator", () => {
-  it("says that voice is ready before Record is pressed", async () => {
+  it("shows that voice is ready before Record is pressed", async () => {
     await openRecorder();
 
     expect(screen.getByText(/^Voice ready/)).toBeOnTheScreen();
@@ -36,10 +36,15 @@ describe("the voice indicator", () => {
 });
 
 describe("a denied microphone", () => {
-  it("mutes the camera and says that no sound is recorded", async () => {
+  it("mutes the camera", async () => {
     const { camera } = await openWithoutMicrophone();
 
     expect(camera.getViewfinderProps()).toMatchObject({ isMuted: true });
+  });
+
+  it("shows that no audio is recorded", async () => {
+    await openWithoutMicrophone();
+
     expect(screen.getByText(/no sound is recorded/)).toBeOnTheScreen();
   });
 

@@ -22,7 +22,7 @@ export function BackGuard({ onStop }: { onStop: () => void }): ReactElement | nu
       title={t("recorder.confirmStop.title")}
       message={t("recorder.confirmStop.message")}
       confirmLabel={t("recorder.confirmStop.confirm")}
-      cancelLabel={t("recorder.confirmStop.cancel")}
+      cancelLabel={t("common.keepGoing")}
       onConfirm={onStop}
       onClosed={() => setVideoIdToConfirm(null)}
     />

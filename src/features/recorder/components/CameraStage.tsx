@@ -8,7 +8,7 @@ import { selectRecording } from "@/store/recorder/recorderSlice";
 
 import { useCameraOptions } from "../hooks/useCameraOptions";
 import { CameraPreview } from "./CameraPreview";
-import { EdgeShades } from "./EdgeShades";
+import { EdgeGradients } from "./EdgeGradients";
 import { GridOverlay } from "./GridOverlay";
 import { MarkerFlash } from "./MarkerFlash";
 import { ReadyControls } from "./ReadyControls";
@@ -25,7 +25,7 @@ export function CameraStage({ session }: { session: RecorderSession }): ReactEle
   return (
     <Screen background="stage" edges={[]}>
       <CameraPreview session={session} options={options} />
-      {!isLandscape && <EdgeShades />}
+      {!isLandscape && <EdgeGradients />}
       {options.isGridOn && <GridOverlay />}
       <MarkerFlash />
       {(phase === "idle" || phase === "starting") && <ReadyControls {...controlProps} />}

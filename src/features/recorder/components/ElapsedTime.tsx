@@ -11,11 +11,11 @@ const REFRESH_INTERVAL_MS = 100;
 export function ElapsedTime({ getElapsedMs }: { getElapsedMs: () => number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [time, setTime] = useState(() => formatDuration(getElapsedMs()));
+  const [timeText, setTimeText] = useState(() => formatDuration(getElapsedMs()));
 
   useEffect(() => {
     const intervalId = setInterval(
-      () => setTime(formatDuration(getElapsedMs())),
+      () => setTimeText(formatDuration(getElapsedMs())),
       REFRESH_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);
@@ -25,10 +25,10 @@ export function ElapsedTime({ getElapsedMs }: { getElapsedMs: () => number }): R
     <View style={styles.pill}>
       <View style={styles.dot} />
       <TimeText
-        text={time}
+        text={timeText}
         variant="title"
         color="onStage"
-        aria-label={t("recorder.controls.elapsedTime", { time })}
+        aria-label={t("recorder.controls.elapsedTime", { time: timeText })}
       />
     </View>
   );

@@ -21,7 +21,7 @@ export function MarkButton({ videoId, onPress }: MarkButtonProps): ReactElement 
 
   return (
     <ScalePressable
-      aria-label={t("recorder.controls.addMarker")}
+      aria-label={t("common.addMarker")}
       aria-valuetext={t("common.markerCount", { count: markerCount })}
       onPress={onPress}
       style={styles.halo}

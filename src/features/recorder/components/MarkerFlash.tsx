@@ -9,7 +9,7 @@ import { useIsMarkerRecent } from "../hooks/useIsMarkerRecent";
 /** Long enough for a teacher who says the phrase and then looks at the phone. */
 const FLASH_DURATION_MS = 1200;
 
-/** Lights the edge of the screen, which is visible from across a studio where a toast is not. */
+/** Flashes the edge of the screen, which is visible from across a studio where a toast is not. */
 export function MarkerFlash(): ReactElement {
   const styles = useStyles();
   const isVisible = useIsMarkerRecent(FLASH_DURATION_MS);

@@ -20,7 +20,7 @@ import { iconSizes, spacing } from "@/theme";
 
 import { StagePanel } from "./StagePanel";
 
-/** Says how to mark, whether voice is ready, and how much fits unless `StorageBanner` does. */
+/** Shows how to mark, the voice status and, unless `StorageBanner` does, the recordable time. */
 export function ReadyPanel({ resolution }: { resolution: Resolution }): ReactElement | null {
   const { t } = useTranslation();
   const voiceStatus = useAppSelector(selectVoiceStatus);

@@ -3,7 +3,7 @@ import { View, type ViewProps } from "react-native";
 
 import { createThemedStyles, radii, spacing } from "@/theme";
 
-/** A dark plate that keeps text readable over the camera image. */
+/** A dark background that keeps text readable over the camera image. */
 export function StagePanel({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   return <View {...viewProps} style={[styles.panel, style]} />;

@@ -25,7 +25,7 @@ export type CameraOptions = {
   toggleGrid: () => void;
 };
 
-/** Holds the choices for one visit to the Recorder. They start from the defaults in Settings. */
+/** Holds the camera options until unmount. They start from the defaults in Settings. */
 export function useCameraOptions(): CameraOptions {
   const { camera } = useServices();
   const settings = useAppSelector(selectSettings);
@@ -40,17 +40,17 @@ export function useCameraOptions(): CameraOptions {
 
   // On iOS the maximum zoom depends on the active format, so on `cameraStatus` and `resolution`.
   useEffect(() => {
-    let isCurrent = true;
+    let isStale = false;
     camera.getCapabilities(facing).then(
       (nextCapabilities) => {
-        if (!isCurrent) return;
+        if (isStale) return;
         setCapabilities(nextCapabilities);
         zoomFactor.set(Math.min(zoomFactor.get(), nextCapabilities.maxZoomFactor));
       },
       (error: unknown) => logError("getCapabilities", error),
     );
     return () => {
-      isCurrent = false;
+      isStale = true;
     };
   }, [camera, cameraStatus, facing, resolution, zoomFactor]);
 

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector, useServices } from "@/store/hooks";
 import { createRecorderSession, type RecorderSession } from "@/store/recorder/recorderSession";
 import { selectIsCameraBusy } from "@/store/recorder/recorderSlice";
 
-/** Opens a session for the life of the screen, which stays on and still during a recording. */
+/** Opens a session until unmount. A recording keeps the screen awake and locks its orientation. */
 export function useRecorderSession(): RecorderSession {
   const dispatch = useAppDispatch();
   const { device } = useServices();

@@ -2,11 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { darkColors } from "@/theme/palette";
+import { performAccessibilityAction } from "@test/accessibilityAction";
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { advanceTime } from "@test/renderApp";
 import { silenceWarnings } from "@test/silenceWarnings";
 
-import { adjustSlider, renderSettings } from "./settingsDriver";
+import { renderSettings } from "./settingsDriver";
 
 async function pressControl(role: "switch" | "radio", name: string) {
   await fireEvent.press(screen.getByRole(role, { name }));
@@ -37,7 +38,7 @@ describe("SettingsScreen", () => {
   ])("stores one step of the slider %s as %j", async (name, expectedChanges, expectedText) => {
     const { database } = await renderSettings();
 
-    await adjustSlider(name, "increment");
+    await performAccessibilityAction(name, "increment");
 
     expect(await database.settings.load()).toEqual({ ...DEFAULT_SETTINGS, ...expectedChanges });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -12,9 +12,3 @@ export async function renderSettings(options?: Parameters<typeof renderApp>[0]) 
   await selectTab("Settings");
   return app;
 }
-
-export async function adjustSlider(name: string, actionName: "increment" | "decrement") {
-  const slider = screen.getByRole("adjustable", { name });
-  await fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName } });
-  await advanceTime(0);
-}

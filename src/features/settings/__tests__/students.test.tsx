@@ -71,7 +71,7 @@ describe("StudentEditorScreen", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Leo");
   });
 
-  it("asks before discarding a typed name", async () => {
+  it("requires confirmation before discarding a typed name", async () => {
     await renderSettings();
     await pressButton("Add student");
     await typeName("Leo");
@@ -98,7 +98,7 @@ describe("StudentEditorScreen", () => {
     ]);
   });
 
-  it("keeps the student when the removal is canceled", async () => {
+  it("keeps the student when the removal is cancelled", async () => {
     const { database } = await renderSettings({ students: ["Maya"] });
     await pressButton("Edit Maya");
     await pressButton("Remove");

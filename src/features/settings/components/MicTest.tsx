@@ -8,12 +8,12 @@ import type { VoiceTests } from "../hooks/useVoiceTests";
 import { LevelMeter } from "./LevelMeter";
 import { VoiceTestRow } from "./VoiceTestRow";
 
-type MicTestProps = DetectionSettings & { tests: VoiceTests };
+type MicTestProps = DetectionSettings & { voiceTests: VoiceTests };
 
 /** The meter also shows the levels of the phrase test. */
-export function MicTest({ tests, ...settings }: MicTestProps): ReactElement {
+export function MicTest({ voiceTests, ...settings }: MicTestProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { runningTestName, levelDbfs, failTest } = tests;
+  const { runningTestName, levelDbfs, failTest } = voiceTests;
 
   useEffect(() => {
     if (runningTestName !== "micTest") return undefined;
@@ -26,7 +26,7 @@ export function MicTest({ tests, ...settings }: MicTestProps): ReactElement {
   }, [dispatch, failTest, levelDbfs, runningTestName]);
 
   return (
-    <VoiceTestRow tests={tests} testName="micTest">
+    <VoiceTestRow voiceTests={voiceTests} testName="micTest">
       <LevelMeter {...settings} levelDbfs={levelDbfs} isActive={runningTestName !== null} />
     </VoiceTestRow>
   );

@@ -37,7 +37,7 @@ export function StudentsSection(): ReactElement {
       ))}
       <View style={styles.actions}>
         <Button
-          label={t("settings.students.add")}
+          label={t("common.addStudent")}
           icon={Add01Icon}
           variant="tinted"
           size="medium"

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useSettingsForm } from "../hooks/useSettingsForm";
 import { useVoiceTests } from "../hooks/useVoiceTests";
 import { MicTest } from "./MicTest";
-import { PhraseTrialPanel } from "./PhraseTrialPanel";
+import { PhraseTestPanel } from "./PhraseTestPanel";
 import { SettingsSection } from "./SettingsSection";
 import { SliderRow } from "./SliderRow";
 import { SwitchRow } from "./SwitchRow";
@@ -14,7 +14,7 @@ import { VoiceTestRow } from "./VoiceTestRow";
 export function VoiceSection(): ReactElement {
   const { t } = useTranslation();
   const form = useSettingsForm();
-  const tests = useVoiceTests();
+  const voiceTests = useVoiceTests();
   const { sensitivity, micGain, noteWindowSec } = form.values;
 
   return (
@@ -43,9 +43,9 @@ export function VoiceSection(): ReactElement {
         title={t("settings.voice.noteWindow")}
         valueText={t("settings.seconds", { seconds: noteWindowSec })}
       />
-      <MicTest tests={tests} sensitivity={sensitivity} micGain={micGain} />
-      <VoiceTestRow tests={tests} testName="phraseTest">
-        {tests.runningTestName === "phraseTest" && <PhraseTrialPanel tests={tests} />}
+      <MicTest voiceTests={voiceTests} sensitivity={sensitivity} micGain={micGain} />
+      <VoiceTestRow voiceTests={voiceTests} testName="phraseTest">
+        {voiceTests.runningTestName === "phraseTest" && <PhraseTestPanel voiceTests={voiceTests} />}
       </VoiceTestRow>
     </SettingsSection>
   );

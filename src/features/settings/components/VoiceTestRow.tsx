@@ -10,20 +10,20 @@ import type { VoiceTestName, VoiceTests } from "../hooks/useVoiceTests";
 import { VoiceTestBanner } from "./VoiceTestBanner";
 
 type VoiceTestRowProps = {
-  tests: VoiceTests;
+  voiceTests: VoiceTests;
   testName: VoiceTestName;
   /** The output of the test. */
   children: ReactNode;
 };
 
-export function VoiceTestRow({ tests, testName, children }: VoiceTestRowProps): ReactElement {
+export function VoiceTestRow({ voiceTests, testName, children }: VoiceTestRowProps): ReactElement {
   const { t } = useTranslation();
-  const { state, runningTestName, stopTest } = tests;
+  const { state, runningTestName, stopTest } = voiceTests;
   const isRunning = runningTestName === testName;
   const command = isRunning ? "stop" : "start";
 
   function startTest(): void {
-    void tests.startTest(testName);
+    void voiceTests.startTest(testName);
   }
 
   const button = (

@@ -30,10 +30,10 @@ describe("a running export", () => {
   async function startPausedBurnIn() {
     const pressHardwareBack = spyOnHardwareBack();
     const app = await openSmallVideo();
-    const filesBefore = app.services.fileStorage.listAppFiles();
+    const initialFiles = app.services.fileStorage.listAppFiles();
     const { resume } = app.services.burner.pauseNextExport();
     await startBurnIn();
-    return { ...app, filesBefore, resume, pressHardwareBack };
+    return { ...app, initialFiles, resume, pressHardwareBack };
   }
 
   it("shows the progress and the time left", async () => {
@@ -45,13 +45,20 @@ describe("a running export", () => {
     expect(screen.getByText("Working out the time left…")).toBeOnTheScreen();
   });
 
-  it("returns to Player on Cancel and leaves no file", async () => {
-    const { services, filesBefore } = await startPausedBurnIn();
+  it("returns to Player on Cancel", async () => {
+    await startPausedBurnIn();
 
     await pressButton("Cancel");
 
     expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
-    expect(services.fileStorage.listAppFiles()).toEqual(filesBefore);
+  });
+
+  it("leaves no file after Cancel", async () => {
+    const { services, initialFiles } = await startPausedBurnIn();
+
+    await pressButton("Cancel");
+
+    expect(services.fileStorage.listAppFiles()).toEqual(initialFiles);
   });
 
   it("continues if the user declines to stop it after Android's back button", async () => {
@@ -76,7 +83,7 @@ describe("a running export", () => {
 
   it("cannot be cancelled during the copy to the gallery", async () => {
     const { services } = await openSmallVideo();
-    jest.spyOn(services.gallery, "saveVideo").mockReturnValue(new Promise(jest.fn()));
+    jest.spyOn(services.gallery, "saveVideo").mockReturnValue(new Promise(() => undefined));
 
     await startBurnIn();
 
@@ -85,7 +92,7 @@ describe("a running export", () => {
   });
 });
 
-describe("shortened captions", () => {
+describe("truncated captions", () => {
   it("are counted before the export starts", async () => {
     const { services } = await openSmallVideo([LONG_NOTE, "arms", LONG_NOTE]);
 
@@ -95,7 +102,7 @@ describe("shortened captions", () => {
     expect(services.burner.calls).toEqual([]);
   });
 
-  it("are exported once the user agrees", async () => {
+  it("are exported after confirmation", async () => {
     await openSmallVideo([LONG_NOTE]);
     await startBurnIn();
 
@@ -116,7 +123,7 @@ describe("a finished export", () => {
     expect(services.burner.calls).toHaveLength(1);
   });
 
-  it("is shared with the gallery denied, and says that it was not saved", async () => {
+  it("is shared with the gallery denied, with a banner that it was not saved", async () => {
     const { services } = await openSmallVideo();
     services.permissions.statuses.gallery = "denied";
 
@@ -137,7 +144,7 @@ describe("a finished export", () => {
     expect(screen.getByText("Saved to your gallery.")).toBeOnTheScreen();
   });
 
-  it("says so when the system share fails", async () => {
+  it("reports a failure of the system share", async () => {
     silenceWarnings();
     const { services } = await openSmallVideo();
     jest.spyOn(services.sharing, "shareFile").mockRejectedValue(new Error("no activity"));
@@ -173,7 +180,7 @@ describe("a failed export", () => {
     expect(await findFinishedHeading()).toBeOnTheScreen();
   });
 
-  it("says how much space to free", async () => {
+  it("reports the required, free and missing space", async () => {
     const { services } = await openPlayer({ video: { sizeBytes: 3.4e9 } });
     services.fileStorage.setFreeBytes(1e9);
 

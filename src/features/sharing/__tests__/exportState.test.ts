@@ -1,14 +1,16 @@
 import { transitionExport, type ExportState } from "../exportState";
 
-const HALFWAY: ExportState = { status: "running", progress: 0.5 };
+const RUNNING_STATE: ExportState = { status: "running", progress: 0.5 };
 
 describe("transitionExport", () => {
   it("does not move the progress backward", () => {
-    expect(transitionExport(HALFWAY, { type: "progress", progress: 0.4 })).toBe(HALFWAY);
+    expect(transitionExport(RUNNING_STATE, { type: "progress", progress: 0.4 })).toBe(
+      RUNNING_STATE,
+    );
   });
 
   it("does not restart a running export", () => {
-    expect(transitionExport(HALFWAY, { type: "start" })).toBe(HALFWAY);
+    expect(transitionExport(RUNNING_STATE, { type: "start" })).toBe(RUNNING_STATE);
   });
 
   it.each<ExportState>([{ status: "saving" }, { status: "failed", failure: { code: "unknown" } }])(

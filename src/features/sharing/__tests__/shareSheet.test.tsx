@@ -5,6 +5,8 @@ import { openPlayer } from "@test/openPlayer";
 import { pressButton, pressSheetButton } from "@test/renderApp";
 import { silenceWarnings } from "@test/silenceWarnings";
 
+import { openShareSheet } from "./sharingDriver";
+
 const ROW_TITLES = [
   "Copy as text",
   "Class report",
@@ -35,12 +37,6 @@ const TAGGED_CLASS = {
 };
 
 beforeAll(loadTestGraphics);
-
-async function openShareSheet(seed?: Parameters<typeof openPlayer>[0]) {
-  const app = await openPlayer(seed);
-  await pressButton("Share");
-  return app;
-}
 
 function listEnabledRows() {
   return ROW_TITLES.filter((name) => screen.queryByRole("button", { name, disabled: false }));
@@ -83,7 +79,7 @@ describe("the Share sheet", () => {
     expect(screen.getByRole("button", { name: "Export subtitles or a spreadsheet" })).toBeEnabled();
   });
 
-  it("says so when the clipboard fails", async () => {
+  it("reports a clipboard failure", async () => {
     silenceWarnings();
     const { services } = await openShareSheet();
     jest.spyOn(services.sharing, "copyText").mockRejectedValue(new Error("clipboard unavailable"));
@@ -104,7 +100,7 @@ describe("a student filter", () => {
     expect(screen.getAllByText("It would include everyone’s spoken notes")).toHaveLength(2);
   });
 
-  it("shows the length of that student's highlights", async () => {
+  it("shows the duration of that student's highlights", async () => {
     await openShareSheet(TAGGED_CLASS);
 
     await pressButton("Maya 1");
@@ -112,7 +108,7 @@ describe("a student filter", () => {
     expect(screen.getByText("Only the marked moments · 00:07")).toBeOnTheScreen();
   });
 
-  it("shares the student's moments in three taps", async () => {
+  it("shares the student's highlights in three taps", async () => {
     const { services } = await openPlayer(TAGGED_CLASS);
 
     await pressButton("Share");
@@ -176,12 +172,20 @@ describe("the Sound switch", () => {
     expect(services.burner.calls).toMatchObject([{ request: { includeAudio: false } }]);
   });
 
-  it("can be turned on, with a warning", async () => {
+  it("warns about the other dictation when it is turned on", async () => {
+    await openShareSheet(TAGGED_CLASS);
+    await pressButton("Jonah 1");
+
+    await fireEvent.press(getSoundSwitch());
+
+    expect(screen.getByText("Other notes will be heard")).toBeOnTheScreen();
+  });
+
+  it("includes the audio when it is turned on", async () => {
     const { services } = await openShareSheet(TAGGED_CLASS);
     await pressButton("Jonah 1");
 
     await fireEvent.press(getSoundSwitch());
-    expect(screen.getByText("Other notes will be heard")).toBeOnTheScreen();
     await pressSheetButton("Highlights");
 
     await screen.findByRole("button", { name: "Done" });
@@ -201,7 +205,7 @@ describe("the Sound switch", () => {
 });
 
 describe("the marker editor's highlight", () => {
-  it("shares one marker, without the sound of another's dictation", async () => {
+  it("shares one marker, without the audio of another's dictation", async () => {
     const { services } = await openPlayer(TAGGED_CLASS);
     await pressButton("2 markers");
     await pressButton("Edit marker 2");
@@ -214,36 +218,5 @@ describe("the marker editor's highlight", () => {
       { request: { ranges: [{ startMs: 15_000, endMs: 22_000 }], includeAudio: false } },
     ]);
     expect(services.sharing.sharedFiles[0]?.uri).toMatch(/\/Tuesday jazz - Marker 2\.mp4$/);
-  });
-});
-
-describe("a note file", () => {
-  it("keeps its sheet open under the system share", async () => {
-    const { services } = await openShareSheet();
-    jest.spyOn(services.sharing, "shareFile").mockReturnValue(new Promise(() => undefined));
-
-    await pressSheetButton("Export subtitles or a spreadsheet");
-    await pressSheetButton("SRT subtitles");
-
-    expect(screen.getByRole("button", { name: "SRT subtitles" })).toBeDisabled();
-  });
-
-  it("closes its sheet after the system share", async () => {
-    await openShareSheet();
-
-    await pressSheetButton("Export subtitles or a spreadsheet");
-    await pressSheetButton("SRT subtitles");
-
-    expect(screen.queryByRole("button", { name: "SRT subtitles" })).toBeNull();
-  });
-
-  it("says so when the phone is out of space", async () => {
-    const { services } = await openShareSheet();
-    services.fileStorage.setFreeBytes(0);
-
-    await pressSheetButton("Export subtitles or a spreadsheet");
-    await pressSheetButton("SRT subtitles");
-
-    expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
   });
 });

@@ -10,11 +10,11 @@ import { selectVideo } from "@/store/videos/videosSlice";
 
 import type { ExportState } from "../exportState";
 import { formatMarkerName } from "../exportText";
-import { ExportError } from "./ExportError";
+import { ExportFailureNotice } from "./ExportFailureNotice";
 import { ExportPreview } from "./ExportPreview";
 import { ExportProgress } from "./ExportProgress";
 import { ExportResult } from "./ExportResult";
-import { TruncationNotice } from "./TruncationNotice";
+import { TruncationPrompt } from "./TruncationPrompt";
 
 type ExportContentProps = {
   request: ExportRequest;
@@ -74,7 +74,7 @@ export function ExportContent({
       );
     case "confirming":
       return (
-        <TruncationNotice
+        <TruncationPrompt
           preview={preview}
           captionCount={state.truncatedCaptions.length}
           onConfirm={onStart}
@@ -91,6 +91,6 @@ export function ExportContent({
         />
       );
     case "failed":
-      return <ExportError failure={state.failure} onRetry={onStart} onClose={onClose} />;
+      return <ExportFailureNotice failure={state.failure} onRetry={onStart} onClose={onClose} />;
   }
 }

@@ -39,7 +39,7 @@ export function ExportPreview({ video, caption }: ExportPreviewProps): ReactElem
     <View aria-hidden>
       <VideoThumbnail uri={getThumbnailUri(video, fileStorage)} style={[styles.frame, size]}>
         {caption !== undefined && (
-          <View style={styles.plate}>
+          <View style={styles.caption}>
             <Text
               variant={isPortrait ? "micro" : "label"}
               color="onStage"
@@ -58,7 +58,7 @@ export function ExportPreview({ video, caption }: ExportPreviewProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { alignSelf: "center", alignItems: "center", padding: spacing.sm, borderRadius: radii.xl },
-  plate: {
+  caption: {
     maxWidth: "100%",
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

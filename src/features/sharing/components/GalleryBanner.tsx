@@ -31,7 +31,7 @@ export function GalleryBanner({ output, initialOutcome }: GalleryBannerProps): R
     <Banner
       tone="warning"
       message={message}
-      action={{ label: t("sharing.gallery.save"), onPress: saveToGallery }}
+      action={{ label: t("common.saveToGallery"), onPress: saveToGallery }}
     />
   );
 }

@@ -13,7 +13,7 @@ import type { Video } from "@/domain/video";
 import { useHighlights } from "../hooks/useHighlights";
 import { useVideoAvailability } from "../hooks/useVideoAvailability";
 import { HighlightSummary } from "./HighlightSummary";
-import { SoundSwitch } from "./SoundSwitch";
+import { AudioSwitch } from "./AudioSwitch";
 
 type HighlightSheetProps = {
   video: Video;
@@ -34,12 +34,12 @@ export function HighlightSheet({
   const {
     request,
     ranges: [range],
-    sound,
+    audio,
   } = useHighlights(video, { markerId: marker.id });
 
   const footer = (
     <Button
-      label={t("sharing.moment.confirm")}
+      label={t("sharing.highlight.confirm")}
       icon={Share03Icon}
       disabled={availability !== "available"}
       onPress={() => sheet.closeThen(() => onExport(request))}
@@ -47,9 +47,9 @@ export function HighlightSheet({
   );
 
   return (
-    <Sheet controller={sheet} title={t("sharing.moment.title")} footer={footer}>
+    <Sheet controller={sheet} title={t("common.shareHighlight")} footer={footer}>
       {range && <HighlightSummary video={video} marker={marker} range={range} />}
-      <SoundSwitch {...sound} />
+      <AudioSwitch {...audio} />
       {availability !== "available" && (
         <Banner tone="warning" message={t(`sharing.noVideo.${availability}`)} />
       )}

@@ -32,7 +32,7 @@ export function HighlightSummary({ video, marker, range }: HighlightSummaryProps
           {getNoteText(marker, formatMarkerName)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t("sharing.moment.range", {
+          {t("sharing.highlight.range", {
             start: formatTimecode(range.startMs),
             end: formatTimecode(range.endMs),
           })}

@@ -16,7 +16,7 @@ import type { ShareConditions } from "../getUnavailableReason";
 import { useHighlights } from "../hooks/useHighlights";
 import { ExportRow } from "./ExportRow";
 import { ShareSection } from "./ShareSection";
-import { SoundSwitch } from "./SoundSwitch";
+import { AudioSwitch } from "./AudioSwitch";
 
 type ShareOptionsProps = {
   video: Video;
@@ -66,7 +66,7 @@ export function ShareOptions({
             duration: formatDuration(getTotalDurationMs(highlights.ranges)),
           })}
         />
-        {hasMarkers && hasVideo && <SoundSwitch {...highlights.sound} style={styles.sound} />}
+        {hasMarkers && hasVideo && <AudioSwitch {...highlights.audio} style={styles.audio} />}
         <ExportRow
           {...rowProps}
           request={{ kind: "burnIn", videoId }}
@@ -92,5 +92,5 @@ export function ShareOptions({
 
 const styles = StyleSheet.create({
   // The indent shows that the switch applies to the row above it only.
-  sound: { marginLeft: LIST_ROW_LABEL_INSET, marginBottom: spacing.xs },
+  audio: { marginLeft: LIST_ROW_LABEL_INSET, marginBottom: spacing.xs },
 });

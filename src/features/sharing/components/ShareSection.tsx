@@ -3,13 +3,9 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 
-export function ShareSection({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
+type ShareSectionProps = { title: string; children: ReactNode };
+
+export function ShareSection({ title, children }: ShareSectionProps): ReactElement {
   return (
     <View>
       <Text role="heading" variant="overline" color="textMuted">

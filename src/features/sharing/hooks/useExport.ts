@@ -13,8 +13,8 @@ import { useShareOutput } from "./useShareOutput";
 
 type ExportController = {
   state: ExportState;
-  /** Continues after the notice about shortened captions, or retries after a failure. */
-  start: () => void;
+  /** Continues after the notice about truncated captions, or retries after a failure. */
+  startExport: () => void;
 };
 
 /** Runs `request` from mount and shares the result. Unmounting cancels it. */
@@ -22,11 +22,11 @@ export function useExport(request: ExportRequest): ExportController {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
   const shareOutput = useShareOutput();
-  const [state, send] = useReducer(transitionExport, { status: "checking" });
+  const [state, dispatchEvent] = useReducer(transitionExport, { status: "checking" });
   const isActive = state.status === "running" || state.status === "saving";
 
   const handleOutput = useEffectEvent((output: ExportOutput) => {
-    send({ type: "complete", output });
+    dispatchEvent({ type: "complete", output });
     playHaptic("success");
     shareOutput(output);
   });
@@ -34,13 +34,13 @@ export function useExport(request: ExportRequest): ExportController {
   const handleError = useEffectEvent((error: unknown) => {
     const failure = getExportFailure(error);
     if (failure.code === "unknown") logError("export", error);
-    send({ type: "fail", failure });
+    dispatchEvent({ type: "fail", failure });
     playHaptic("error");
   });
 
   useEffect(() => {
     dispatch(findTruncatedCaptions(request, formatMarkerName))
-      .then((truncatedCaptions) => send({ type: "check", truncatedCaptions }))
+      .then((truncatedCaptions) => dispatchEvent({ type: "check", truncatedCaptions }))
       .catch((error: unknown) => handleError(error));
   }, [dispatch, request]);
 
@@ -52,8 +52,8 @@ export function useExport(request: ExportRequest): ExportController {
     dispatch(
       runExport(request, exportText, {
         signal,
-        onProgress: (progress) => send({ type: "progress", progress }),
-        onGallerySaveStart: () => send({ type: "gallerySaveStart" }),
+        onProgress: (progress) => dispatchEvent({ type: "progress", progress }),
+        onGallerySaveStart: () => dispatchEvent({ type: "gallerySaveStart" }),
       }),
     )
       .then((output) => {
@@ -65,5 +65,5 @@ export function useExport(request: ExportRequest): ExportController {
     return () => controller.abort();
   }, [dispatch, isActive, request]);
 
-  return { state, start: () => send({ type: "start" }) };
+  return { state, startExport: () => dispatchEvent({ type: "start" }) };
 }

@@ -8,16 +8,16 @@ import { useAppSelector } from "@/store/hooks";
 import { useMarkers } from "@/store/markers/useMarkers";
 import { selectSettings } from "@/store/settings/settingsSlice";
 
-export type SoundChoice = {
+export type AudioOption = {
   includeAudio: boolean;
   /** Whether a note that was dictated for a marker outside the selection would be heard. */
   hasOtherDictation: boolean;
   onChange: (includeAudio: boolean) => void;
 };
 
-type Highlights = { request: ExportRequest; ranges: TimeRange[]; sound: SoundChoice };
+type Highlights = { request: ExportRequest; ranges: TimeRange[]; audio: AudioOption };
 
-/** The user's choice of sound lasts until unmount, so key the caller by its selection. */
+/** The user's choice of audio lasts until unmount, so key the caller by its selection. */
 export function useHighlights(video: Video, selection: MarkerSelection): Highlights {
   const markers = useMarkers(video.id);
   const { leadInSec } = useAppSelector(selectSettings);
@@ -36,6 +36,6 @@ export function useHighlights(video: Video, selection: MarkerSelection): Highlig
   return {
     request: { kind: "highlights", videoId: video.id, selection, includeAudio },
     ranges,
-    sound: { includeAudio, hasOtherDictation, onChange: setAudioOverride },
+    audio: { includeAudio, hasOtherDictation, onChange: setAudioOverride },
   };
 }

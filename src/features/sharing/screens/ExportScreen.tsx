@@ -17,7 +17,7 @@ export function ExportScreen({
   const { request } = route.params;
   const { t } = useTranslation();
   const showToast = useToast();
-  const { state, start } = useExport(request);
+  const { state, startExport } = useExport(request);
   const [isStopRequested, setIsStopRequested] = useState(false);
 
   function closeScreen(): void {
@@ -43,7 +43,7 @@ export function ExportScreen({
           state={state}
           onStart={() => {
             setIsStopRequested(false);
-            start();
+            startExport();
           }}
           onCancel={cancelExport}
           onClose={closeScreen}
@@ -51,10 +51,10 @@ export function ExportScreen({
       </Screen>
       {isStopRequested && state.status === "running" && (
         <ConfirmSheet
-          title={t("sharing.leave.title")}
-          message={t("sharing.leave.message")}
-          confirmLabel={t("sharing.leave.confirm")}
-          cancelLabel={t("sharing.leave.cancel")}
+          title={t("sharing.confirmStop.title")}
+          message={t("sharing.confirmStop.message")}
+          confirmLabel={t("sharing.confirmStop.confirm")}
+          cancelLabel={t("common.keepGoing")}
           isDestructive
           onConfirm={cancelExport}
           onClosed={() => setIsStopRequested(false)}

@@ -7,9 +7,9 @@ import { Banner } from "@/components/ui/Banner";
 import { CloseRoute } from "@/components/ui/CloseRoute";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useFailureToast } from "@/components/ui/useFailureToast";
 import { useSheet } from "@/components/ui/useSheet";
 import { filterMarkersByStudent } from "@/domain/marker";
-import { logError } from "@/lib/logError";
 import { copyNotes } from "@/store/exports/shareNotes";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useMarkers } from "@/store/markers/useMarkers";
@@ -29,6 +29,7 @@ export function ShareScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const reportCopyFailure = useFailureToast("copyNotes", t("sharing.copy.failed"));
   const sheet = useSheet(() => navigation.goBack());
   const video = useAppSelector((state) => selectVideo(state, videoId));
   const availability = useVideoAvailability(videoId);
@@ -45,14 +46,11 @@ export function ShareScreen({
       .then(() =>
         showToast({ message: t("sharing.copy.done", { count: selectedCount }), tone: "success" }),
       )
-      .catch((error: unknown) => {
-        logError("copyNotes", error);
-        showToast({ message: t("sharing.copy.failed"), tone: "error" });
-      });
+      .catch(reportCopyFailure);
   }
 
   return (
-    <Sheet controller={sheet} title={t("sharing.title")}>
+    <Sheet controller={sheet} title={t("common.share")}>
       <MarkerFilterChips
         markers={markers}
         students={students}

@@ -9,9 +9,17 @@ import { formatByteSize } from "@/i18n/formatters";
 
 import type { ExportFailure } from "../exportState";
 
-type ExportErrorProps = { failure: ExportFailure; onRetry: () => void; onClose: () => void };
+type ExportFailureNoticeProps = {
+  failure: ExportFailure;
+  onRetry: () => void;
+  onClose: () => void;
+};
 
-export function ExportError({ failure, onRetry, onClose }: ExportErrorProps): ReactElement {
+export function ExportFailureNotice({
+  failure,
+  onRetry,
+  onClose,
+}: ExportFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
 
   const actions = (
@@ -43,7 +51,7 @@ export function ExportError({ failure, onRetry, onClose }: ExportErrorProps): Re
     <EmptyState
       icon={HardDriveIcon}
       tone="warning"
-      title={t("sharing.insufficientSpace.title")}
+      title={t("common.notEnoughSpace")}
       message={message}
     >
       {actions}

@@ -13,11 +13,15 @@ import { formatByteSize } from "@/i18n/formatters";
 
 import type { ReceiveFailure } from "../receiveFailure";
 
-type FailureNoticeProps = { failure: ReceiveFailure; onRetry: () => void; onClose: () => void };
+type ReceiveFailureNoticeProps = {
+  failure: ReceiveFailure;
+  onRetry: () => void;
+  onClose: () => void;
+};
 
 type Presentation = { icon: IconSource; tone: Tone; canRetry: boolean };
 
-const PRESENTATIONS: Record<ReceiveFailure["kind"], Presentation> = {
+const PRESENTATIONS: Record<ReceiveFailure["code"], Presentation> = {
   invalidPackage: { icon: FileCorruptIcon, tone: "danger", canRetry: false },
   sourceUnavailable: { icon: AlertCircleIcon, tone: "danger", canRetry: false },
   insufficientSpace: { icon: HardDriveIcon, tone: "warning", canRetry: true },
@@ -25,8 +29,8 @@ const PRESENTATIONS: Record<ReceiveFailure["kind"], Presentation> = {
   unknown: { icon: AlertCircleIcon, tone: "danger", canRetry: true },
 };
 
-function getMessage(t: TFunction, failure: ReceiveFailure): string {
-  switch (failure.kind) {
+function getMessage(failure: ReceiveFailure, t: TFunction): string {
+  switch (failure.code) {
     case "invalidPackage":
       return t(`receive.invalidPackage.causes.${failure.cause}`);
     case "insufficientSpace":
@@ -35,20 +39,24 @@ function getMessage(t: TFunction, failure: ReceiveFailure): string {
         free: formatByteSize(failure.freeBytes),
       });
     default:
-      return t(`receive.${failure.kind}.message`);
+      return t(`receive.${failure.code}.message`);
   }
 }
 
-export function FailureNotice({ failure, onRetry, onClose }: FailureNoticeProps): ReactElement {
+export function ReceiveFailureNotice({
+  failure,
+  onRetry,
+  onClose,
+}: ReceiveFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, tone, canRetry } = PRESENTATIONS[failure.kind];
+  const { icon, tone, canRetry } = PRESENTATIONS[failure.code];
 
   return (
     <EmptyState
       icon={icon}
       tone={tone}
-      title={t(`receive.${failure.kind}.title`)}
-      message={getMessage(t, failure)}
+      title={t(`receive.${failure.code}.title`)}
+      message={getMessage(failure, t)}
     >
       {canRetry && <Button label={t("common.retry")} onPress={onRetry} />}
       <Button

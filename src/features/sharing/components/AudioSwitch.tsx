@@ -6,16 +6,16 @@ import { Switch } from "@/components/ui/Switch";
 import { Text } from "@/components/ui/Text";
 import { createThemedStyles, radii, spacing } from "@/theme";
 
-import type { SoundChoice } from "../hooks/useHighlights";
+import type { AudioOption } from "../hooks/useHighlights";
 
-type SoundSwitchProps = SoundChoice & { style?: StyleProp<ViewStyle> };
+type AudioSwitchProps = AudioOption & { style?: StyleProp<ViewStyle> };
 
-export function SoundSwitch({
+export function AudioSwitch({
   includeAudio,
   hasOtherDictation,
   onChange,
   style,
-}: SoundSwitchProps): ReactElement {
+}: AudioSwitchProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const position = includeAudio ? "on" : "off";
@@ -24,16 +24,16 @@ export function SoundSwitch({
   return (
     <View style={[styles.row, style]}>
       <View style={styles.labels}>
-        <Text variant="label">{t("sharing.sound.label")}</Text>
+        <Text variant="label">{t("sharing.audio.label")}</Text>
         <Text variant="caption" color={color} aria-live="polite">
           {t(
             hasOtherDictation
-              ? `sharing.sound.${position}WithOtherNotes`
-              : `sharing.sound.${position}`,
+              ? `sharing.audio.${position}WithOtherNotes`
+              : `sharing.audio.${position}`,
           )}
         </Text>
       </View>
-      <Switch label={t("sharing.sound.label")} value={includeAudio} onValueChange={onChange} />
+      <Switch label={t("sharing.audio.label")} value={includeAudio} onValueChange={onChange} />
     </View>
   );
 }

@@ -3,22 +3,22 @@ import { useEffect, useState } from "react";
 import { useHaptics } from "@/components/ui/HapticsProvider";
 import { isVoiceOff } from "@/domain/listening";
 import { useAppDispatch } from "@/store/hooks";
-import { startPhraseTrial } from "@/store/voice/phraseTrial";
+import { startPhraseTest } from "@/store/voice/phraseTest";
 
 import type { VoiceTests } from "./useVoiceTests";
 
 type EngineStatus = "starting" | "listening";
 type PhraseResult = { status: "detected" | "tooQuiet" };
 
-export type PhraseTrialStatus = EngineStatus | PhraseResult["status"];
+export type PhraseTestStatus = EngineStatus | PhraseResult["status"];
 
-type PhraseTrial = { status: PhraseTrialStatus; transcript: string };
+type PhraseTest = { status: PhraseTestStatus; transcript: string };
 
 /** A result expires so that the next one is visible as a change. */
 const RESULT_DURATION_MS = 4000;
 
 /** Runs the wake phrase detector while the calling component is mounted. */
-export function usePhraseTrial({ levelDbfs, failTest }: VoiceTests): PhraseTrial {
+export function usePhraseTest({ levelDbfs, failTest }: VoiceTests): PhraseTest {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
   const [engineStatus, setEngineStatus] = useState<EngineStatus>("starting");
@@ -28,16 +28,16 @@ export function usePhraseTrial({ levelDbfs, failTest }: VoiceTests): PhraseTrial
   useEffect(
     () =>
       dispatch(
-        startPhraseTrial({
+        startPhraseTest({
           onStatusChange: (status) => {
             if (isVoiceOff(status)) failTest("phraseTest", status);
             else setEngineStatus(status);
           },
           onLevel: (level) => levelDbfs.set(level),
-          onHeard: setTranscript,
-          onPhrase: (isLoudEnough) => {
-            setResult({ status: isLoudEnough ? "detected" : "tooQuiet" });
-            if (isLoudEnough) playHaptic("light");
+          onTranscript: setTranscript,
+          onPhrase: (isAboveThreshold) => {
+            setResult({ status: isAboveThreshold ? "detected" : "tooQuiet" });
+            if (isAboveThreshold) playHaptic("light");
           },
         }),
       ),

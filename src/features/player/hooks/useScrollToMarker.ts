@@ -3,24 +3,24 @@ import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
 
 import type { NumberedMarker } from "@/domain/marker";
 
-type FollowMarker = {
+type MarkerScroll = {
   listRef: RefObject<FlashListRef<NumberedMarker> | null>;
   onLoad: () => void;
-  stopFollowing: () => void;
+  stopAutoScroll: () => void;
 };
 
-/** Keeps the row of `markerId` in view, from the list's first layout until `stopFollowing`. */
-export function useFollowMarker(
+/** Keeps the row of `markerId` in view, from the list's first layout until `stopAutoScroll`. */
+export function useScrollToMarker(
   markers: readonly NumberedMarker[],
   markerId: string | undefined,
-): FollowMarker {
+): MarkerScroll {
   const listRef = useRef<FlashListRef<NumberedMarker>>(null);
-  const isFollowingRef = useRef(false);
+  const isAutoScrollingRef = useRef(false);
 
-  function revealMarker(isAnimated: boolean): void {
+  function scrollToMarker(isAnimated: boolean): void {
     const list = listRef.current;
     const index = markers.findIndex(({ id }) => id === markerId);
-    if (!list || index === -1 || !isFollowingRef.current) return;
+    if (!list || index === -1 || !isAutoScrollingRef.current) return;
 
     // The first and last visible rows can be cut off.
     const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -28,19 +28,19 @@ export function useFollowMarker(
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated });
   }
 
-  const handleMarkerChange = useEffectEvent(() => revealMarker(true));
+  const handleMarkerChange = useEffectEvent(() => scrollToMarker(true));
   useEffect(() => {
     handleMarkerChange();
   }, [markerId]);
 
-  function startFollowing(): void {
-    isFollowingRef.current = true;
-    revealMarker(false);
+  function startAutoScroll(): void {
+    isAutoScrollingRef.current = true;
+    scrollToMarker(false);
   }
 
-  function stopFollowing(): void {
-    isFollowingRef.current = false;
+  function stopAutoScroll(): void {
+    isAutoScrollingRef.current = false;
   }
 
-  return { listRef, onLoad: startFollowing, stopFollowing };
+  return { listRef, onLoad: startAutoScroll, stopAutoScroll };
 }

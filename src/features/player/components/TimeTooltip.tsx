@@ -8,34 +8,34 @@ import { createThemedStyles, radii, shadows, spacing } from "@/theme";
 
 import { usePlaybackSelector } from "../hooks/useReview";
 
-const BUBBLE_WIDTH = 96;
+const TOOLTIP_WIDTH = 96;
 
-type TimeBubbleProps = { centerX: DerivedValue<number>; trackWidth: number };
+type TimeTooltipProps = { centerX: DerivedValue<number>; trackWidth: number };
 
 /** Shows the scrubbed time above the finger. */
-export function TimeBubble({ centerX, trackWidth }: TimeBubbleProps): ReactElement {
+export function TimeTooltip({ centerX, trackWidth }: TimeTooltipProps): ReactElement {
   const styles = useStyles();
   const timecode = usePlaybackSelector(({ positionMs }) => formatTimecode(positionMs));
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: clamp(centerX.get() - BUBBLE_WIDTH / 2, 0, trackWidth - BUBBLE_WIDTH) },
+      { translateX: clamp(centerX.get() - TOOLTIP_WIDTH / 2, 0, trackWidth - TOOLTIP_WIDTH) },
     ],
   }));
 
   return (
-    <Animated.View testID="time-bubble" style={[styles.bubble, positionStyle]}>
+    <Animated.View testID="time-tooltip" style={[styles.tooltip, positionStyle]}>
       <TimeText text={timecode} variant="button" color="stageSolid" />
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bubble: {
+  tooltip: {
     position: "absolute",
     bottom: "100%",
     left: 0,
     alignItems: "center",
-    minWidth: BUBBLE_WIDTH,
+    minWidth: TOOLTIP_WIDTH,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,

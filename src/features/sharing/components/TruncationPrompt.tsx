@@ -8,25 +8,25 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ExportLayout } from "./ExportLayout";
 import { StatusMessage } from "./StatusMessage";
 
-type TruncationNoticeProps = {
+type TruncationPromptProps = {
   preview: ReactNode;
   captionCount: number;
   onConfirm: () => void;
   onCancel: () => void;
 };
 
-export function TruncationNotice({
+export function TruncationPrompt({
   preview,
   captionCount,
   onConfirm,
   onCancel,
-}: TruncationNoticeProps): ReactElement {
+}: TruncationPromptProps): ReactElement {
   const { t } = useTranslation();
 
   const footer = (
     <ButtonRow>
       <Button label={t("common.cancel")} variant="outline" onPress={onCancel} />
-      <Button label={t("sharing.shortened.confirm")} onPress={onConfirm} />
+      <Button label={t("sharing.truncation.confirm")} onPress={onConfirm} />
     </ButtonRow>
   );
 
@@ -35,8 +35,8 @@ export function TruncationNotice({
       <StatusMessage
         icon={TextWrapIcon}
         tone="warning"
-        title={t("sharing.shortened.title", { count: captionCount })}
-        message={t("sharing.shortened.message")}
+        title={t("sharing.truncation.title", { count: captionCount })}
+        message={t("sharing.truncation.message")}
       />
     </ExportLayout>
   );

@@ -10,10 +10,10 @@ import { Text } from "@/components/ui/Text";
 import { TONE_COLORS, type ColorPair } from "@/components/ui/tones";
 import { radii, spacing, useTheme } from "@/theme";
 
-import { usePhraseTrial, type PhraseTrialStatus } from "../hooks/usePhraseTrial";
+import { usePhraseTest, type PhraseTestStatus } from "../hooks/usePhraseTest";
 import type { VoiceTests } from "../hooks/useVoiceTests";
 
-const STATUS_APPEARANCES: Record<PhraseTrialStatus, ColorPair & { icon: IconSource }> = {
+const STATUS_APPEARANCES: Record<PhraseTestStatus, ColorPair & { icon: IconSource }> = {
   starting: { ...TONE_COLORS.primary, icon: Mic01Icon },
   listening: { ...TONE_COLORS.primary, icon: Mic01Icon },
   detected: { background: "marker", foreground: "onMarker", icon: Location01Icon },
@@ -21,10 +21,10 @@ const STATUS_APPEARANCES: Record<PhraseTrialStatus, ColorPair & { icon: IconSour
 };
 
 /** Listens while mounted. The panel's color shows the result from across a studio. */
-export function PhraseTrialPanel({ tests }: { tests: VoiceTests }): ReactElement {
+export function PhraseTestPanel({ voiceTests }: { voiceTests: VoiceTests }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { status, transcript } = usePhraseTrial(tests);
+  const { status, transcript } = usePhraseTest(voiceTests);
   const { background, foreground, icon } = STATUS_APPEARANCES[status];
 
   return (
