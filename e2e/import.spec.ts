@@ -1,5 +1,3 @@
-import path from "node:path";
-
 import { expect } from "@playwright/test";
 
 import {
@@ -9,15 +7,13 @@ import {
   pressButton,
   waitForFrame,
 } from "./support/app";
+import { DEMO_CLIP_PATH, openFileChooser } from "./support/fileChooser";
 import { test } from "./support/test";
-
-const CLIP_PATH = path.join(__dirname, "../dev/public/demo/street.mp4");
 
 test("an imported video keeps a typed note at its time after a reload", async ({ page }) => {
   await page.goto(EMPTY_LIBRARY_URL);
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Import");
-  await (await fileChooser).setFiles(CLIP_PATH);
+  const fileChooser = await openFileChooser(page, "Import");
+  await fileChooser.setFiles(DEMO_CLIP_PATH);
   await waitForFrame(page);
   await pressButton(page, /forward 5/i);
   await pressButton(page, "Add marker");

@@ -8,7 +8,7 @@ import {
   getVideo,
   openVideo,
   pressButton,
-  sayPhrase,
+  simulateSpeech,
   waitForFrame,
 } from "./support/app";
 import { test } from "./support/test";
@@ -52,7 +52,7 @@ test("a recording marked by voice and tap plays and seeks to its markers after a
   page,
 }) => {
   await startRecording(page);
-  await sayPhrase(page, "drop a pin, knees soft on landing");
+  await simulateSpeech(page, "drop a pin, knees soft on landing");
   await recordForSeconds(page, 1);
   await pressButton(page, "Add marker");
   await recordForSeconds(page, 2);
@@ -82,7 +82,7 @@ test("a call ends a recording, and Player says why", async ({ page }) => {
 
 test("a reload during a recording keeps the video and its note", async ({ page }) => {
   await startRecording(page);
-  await sayPhrase(page, "clip note, left arm late");
+  await simulateSpeech(page, "clip note, left arm late");
   await recordForSeconds(page, 4);
 
   await page.reload();

@@ -30,7 +30,7 @@ async function readMarkers(page: Page) {
   return markers;
 }
 
-async function shareAs(page: Page, rowTitle: string) {
+async function selectShareOption(page: Page, rowTitle: string) {
   await pressButton(page, "Share");
   await pressButton(page, rowTitle);
 }
@@ -42,7 +42,7 @@ test.beforeEach(async ({ page }) => {
 
 test("a package gives a fresh install the same times, notes and drawings", async ({ page }) => {
   const expectedMarkers = await readMarkers(page);
-  await shareAs(page, "Send to app user");
+  await selectShareOption(page, "Send to app user");
   const packageFile = await readSharedFile(page);
 
   await page.goto(EMPTY_LIBRARY_URL);
@@ -56,7 +56,7 @@ test("a package gives a fresh install the same times, notes and drawings", async
 
 test("a failed burn-in export shares a video after Retry", async ({ page }) => {
   await page.evaluate(() => window.simulator.failNextExport());
-  await shareAs(page, "Burn-in export");
+  await selectShareOption(page, "Burn-in export");
 
   await pressButton(page, "Retry");
 
@@ -64,7 +64,7 @@ test("a failed burn-in export shares a video after Retry", async ({ page }) => {
 });
 
 test("the class report is shared as a PDF", async ({ page }) => {
-  await shareAs(page, "Class report");
+  await selectShareOption(page, "Class report");
 
   const { bytes } = await readSharedFile(page);
 

@@ -2,7 +2,7 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
-import { openVideo, pressButton, sayPhrase, waitForFrame } from "../support/app";
+import { openVideo, pressButton, simulateSpeech, waitForFrame } from "../support/app";
 import { startRecording, waitForText } from "./support/actions";
 import { saveScreenshot, test } from "./support/test";
 
@@ -54,7 +54,7 @@ test("images for the README", async ({ page, setViewport }) => {
 
   for (const name of ["Close", "Back", "Record"]) await pressButton(page, name);
   await startRecording(page);
-  await sayPhrase(page, "drop a pin, Priya, lift through the chest");
+  await simulateSpeech(page, "drop a pin, Priya, lift through the chest");
   const recorder = await saveScreenshot(page, "docs/recorder");
 
   await saveImageRow(page, "overview.png", [library, recorder, player, shareSheet]);

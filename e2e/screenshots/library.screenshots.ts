@@ -1,12 +1,6 @@
 import { EMPTY_LIBRARY_URL, pressButton } from "../support/app";
-import {
-  DEMO_CLIP_PATH,
-  fillField,
-  LONG_NAME,
-  openFileChooser,
-  openLongClass,
-  waitForText,
-} from "./support/actions";
+import { DEMO_CLIP_PATH, openFileChooser } from "../support/fileChooser";
+import { fillField, LONG_NAME, openLongClass, waitForText } from "./support/actions";
 import { test } from "./support/test";
 
 test("empty Library and import", async ({ page, captureScreen }) => {

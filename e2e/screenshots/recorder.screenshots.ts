@@ -1,4 +1,10 @@
-import { EMPTY_LIBRARY_URL, openVideo, pressButton, sayPhrase, waitForFrame } from "../support/app";
+import {
+  EMPTY_LIBRARY_URL,
+  openVideo,
+  pressButton,
+  simulateSpeech,
+  waitForFrame,
+} from "../support/app";
 import { LONG_NOTE, startRecording, waitForText } from "./support/actions";
 import { PHONE_VIEWPORT_NAMES, saveScreenshot, test } from "./support/test";
 
@@ -15,7 +21,7 @@ test("recording", async ({ page, setViewport }) => {
     await saveScreenshot(page, `recorder/recording.${viewportName}`);
     await pressButton(page, "Add marker");
     await saveScreenshot(page, `recorder/tap-marker.${viewportName}`);
-    await sayPhrase(page, `clip note ${LONG_NOTE}`);
+    await simulateSpeech(page, `clip note ${LONG_NOTE}`);
     await saveScreenshot(page, `recorder/long-note.${viewportName}`);
     await page.evaluate(() => window.simulator.setStoragePaused(true));
     await pressButton(page, "Stop recording");
@@ -59,7 +65,7 @@ test("camera unavailable", async ({ page, context, captureScreen }) => {
 test("recording recovered at launch", async ({ page, captureScreen }) => {
   await pressButton(page, "Record");
   await startRecording(page);
-  await sayPhrase(page, `clip note ${LONG_NOTE}`);
+  await simulateSpeech(page, `clip note ${LONG_NOTE}`);
   await page.reload();
   await waitForText(page, "1 marker");
   await captureScreen("library/recovered");

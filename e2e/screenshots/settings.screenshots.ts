@@ -1,4 +1,4 @@
-import { EMPTY_LIBRARY_URL, pressButton, sayPhrase } from "../support/app";
+import { EMPTY_LIBRARY_URL, pressButton, simulateSpeech } from "../support/app";
 import { fillField, LONG_NAME, scrollToText } from "./support/actions";
 import { test } from "./support/test";
 
@@ -16,7 +16,7 @@ test("voice settings", async ({ page, captureScreen }) => {
   await pressButton(page, "Stop mic test");
   await pressButton(page, "Start phrase test");
   await scrollToText(page, "Note capture window");
-  await captureScreen("settings/phrase-test", () => sayPhrase(page, "drop a pin"));
+  await captureScreen("settings/phrase-test", () => simulateSpeech(page, "drop a pin"));
   await pressButton(page, "Stop phrase test");
   await page.evaluate(() => window.simulator.setPermission("microphone", "denied"));
   await pressButton(page, "Start mic test");

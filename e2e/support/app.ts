@@ -6,7 +6,7 @@ export async function pressButton(root: Page | FrameLocator, name: string | RegE
   await root.getByRole("button", { name, exact: true }).click();
 }
 
-export async function sayPhrase(page: Page, phrase: string) {
+export async function simulateSpeech(page: Page, phrase: string) {
   await page.evaluate((text) => window.simulator.simulateSpeech(text), phrase);
 }
 

@@ -7,7 +7,6 @@ import JSZip from "jszip";
 import { pressButton, waitForFrame } from "../../support/app";
 import { openSharedFile } from "../../support/sharedFile";
 
-export const DEMO_CLIP_PATH = path.join(__dirname, "../../../dev/public/demo/street.mp4");
 /** Ten frames of the jazz demo clip, spread over 90 minutes. */
 const LONG_VIDEO_PATH = path.join(__dirname, "ninetyMinutes.mp4");
 
@@ -37,13 +36,6 @@ export async function scrollToText(page: Page, text: string) {
 
 export async function fillField(page: Page, name: string, text: string) {
   await page.getByRole("textbox", { name, exact: true }).fill(text);
-}
-
-/** Presses the button named `buttonName` and returns the file chooser that it opens. */
-export async function openFileChooser(page: Page, buttonName: string) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: buttonName, exact: true }).first().click();
-  return fileChooser;
 }
 
 /** Opens a package with a 90-minute video and a markers.json that has the given `fields`. */

@@ -21,9 +21,9 @@ type Fixtures = {
   setViewport: (viewportName: ViewportName) => Promise<void>;
   /**
    * Saves the current screen in both portrait sizes, then in landscape if it rotates and in the
-   * dark theme if it does not. `prepare` runs before each image, to enter a transient state.
+   * dark theme if it does not. `prepareState` runs before each image, to enter a transient state.
    */
-  captureScreen: (name: string, prepare?: () => Promise<unknown>) => Promise<void>;
+  captureScreen: (name: string, prepareState?: () => Promise<unknown>) => Promise<void>;
 };
 
 export async function saveScreenshot(page: Page, name: string) {
@@ -51,10 +51,10 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   async captureScreen({ page, setViewport }, runTest) {
-    await runTest(async (name, prepare) => {
+    await runTest(async (name, prepareState) => {
       async function saveVariant(viewportName: ViewportName, suffix: string = viewportName) {
         await setViewport(viewportName);
-        await prepare?.();
+        await prepareState?.();
         await saveScreenshot(page, `${name}.${suffix}`);
       }
 
