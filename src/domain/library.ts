@@ -8,7 +8,7 @@ const GENERATED_NAME_PATTERN = /^(\d*|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})$/i
 
 /** What remains of a video's footage after the video is deleted from the app. */
 export type DeletionOutcome =
-  "galleryCopyKept" | "originalKept" | "onlyCopyLost" | "alreadyMissing";
+  "galleryCopyRetained" | "originalRetained" | "onlyCopyDeleted" | "alreadyMissing";
 
 /** Returns `text` on one line, trimmed and within `MAX_TITLE_LENGTH`. */
 export function normalizeTitle(text: string): string {
@@ -27,6 +27,6 @@ export function hasDifferentDuration(originalMs: number, replacementMs: number):
 
 export function getDeletionOutcome(video: Video): DeletionOutcome {
   if (video.status === "missing") return "alreadyMissing";
-  if (video.origin === "imported") return "originalKept";
-  return video.galleryAssetId === null ? "onlyCopyLost" : "galleryCopyKept";
+  if (video.origin === "imported") return "originalRetained";
+  return video.galleryAssetId === null ? "onlyCopyDeleted" : "galleryCopyRetained";
 }

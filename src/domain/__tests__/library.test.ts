@@ -43,10 +43,10 @@ describe("hasDifferentDuration", () => {
 
 describe("getDeletionOutcome", () => {
   it.each([
-    [{ origin: "recorded", galleryAssetId: "ph://1" }, "galleryCopyKept"],
-    [{ origin: "recorded", galleryAssetId: null }, "onlyCopyLost"],
-    [{ origin: "received", galleryAssetId: null }, "onlyCopyLost"],
-    [{ origin: "imported", galleryAssetId: null }, "originalKept"],
+    [{ origin: "recorded", galleryAssetId: "ph://1" }, "galleryCopyRetained"],
+    [{ origin: "recorded", galleryAssetId: null }, "onlyCopyDeleted"],
+    [{ origin: "received", galleryAssetId: null }, "onlyCopyDeleted"],
+    [{ origin: "imported", galleryAssetId: null }, "originalRetained"],
     [{ status: "missing", galleryAssetId: "ph://1" }, "alreadyMissing"],
   ] as const)("maps %j to %s", (fields, expectedOutcome) => {
     expect(getDeletionOutcome(createVideo(fields))).toBe(expectedOutcome);

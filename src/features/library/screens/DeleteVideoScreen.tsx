@@ -57,7 +57,7 @@ export function DeleteVideoScreen({
   if (!video) return <CloseRoute />;
 
   const outcome = getDeletionOutcome(video);
-  const isOnlyCopy = outcome === "onlyCopyLost";
+  const isOnlyCopy = outcome === "onlyCopyDeleted";
   const saveAction = {
     label: t("common.saveToGallery"),
     onPress: () => void saveToGallery(),
