@@ -27,12 +27,12 @@ export function VoiceOffBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const reportFailure = useFailureToast("resolveVoiceOffReason", t("recorder.voiceAction.failed"));
+  const reportFailure = useFailureToast("resolveVoiceOffReason", t("voice.action.failed"));
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
 
   function resolveReason(): void {
-    if (reason === "languageMissing") showToast({ message: t("recorder.voiceAction.downloading") });
+    if (reason === "languageMissing") showToast({ message: t("voice.action.downloading") });
     dispatch(resolveVoiceOffReason(reason)).then(onResolved, reportFailure);
   }
 

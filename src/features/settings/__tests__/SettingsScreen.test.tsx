@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { darkColors } from "@/theme/palette";
-import { performAccessibilityAction } from "@test/accessibilityAction";
+import { performAccessibilityAction } from "@test/drivers/accessibilityAction";
 import { createFakeServices } from "@test/fakes/fakeServices";
-import { advanceTime } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { renderSettings } from "./settingsDriver";
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, renderApp } from "@test/renderApp";
+import { advanceTime, renderApp } from "@test/harness/renderApp";
 
 export async function selectTab(name: "Library" | "Settings") {
   await fireEvent.press(screen.getByLabelText(name));

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, pressSheetButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { pressButton, pressSheetButton } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { renderSettings } from "./settingsDriver";
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import type { FakeServices } from "@test/fakes/fakeServices";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { renderSettings, selectTab } from "./settingsDriver";
 
@@ -72,6 +72,18 @@ describe("the phrase test", () => {
     await pressButton("Download English");
 
     expect(await screen.findByText("Listening…")).toBeOnTheScreen();
+  });
+
+  it("reports a failed language download", async () => {
+    const { services } = await renderSettings();
+    services.speechEngine.options.availability = "languageMissing";
+    jest.spyOn(services.speechEngine, "downloadLanguage").mockRejectedValue(new Error("offline"));
+    silenceWarnings();
+    await pressButton("Start phrase test");
+
+    await pressButton("Download English");
+
+    expect(screen.getByText(/^That didn’t work/)).toBeOnTheScreen();
   });
 
   it("explains that the phone has no offline recognition", async () => {
