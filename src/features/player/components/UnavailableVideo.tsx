@@ -40,7 +40,7 @@ export function UnavailableVideo(props: UnavailableNoticeProps): ReactElement {
   );
 
   return (
-    <Screen background="stage">
+    <Screen background="stage" edges={["top", "left", "right"]}>
       <PlayerHeader video={video} />
       <View style={styles.columns}>
         {hasTwoColumns && <ScrollView style={styles.column}>{notice}</ScrollView>}
