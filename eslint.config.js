@@ -99,6 +99,7 @@ module.exports = defineConfig(
           "newlines-between": "always",
         },
       ],
+      curly: ["error", "multi-line"],
       "no-empty": "error",
       "no-nested-ternary": "error",
     },
