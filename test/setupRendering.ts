@@ -2,7 +2,7 @@ import { setTimeout as delay } from "node:timers/promises";
 
 import { setUpTests } from "react-native-reanimated";
 
-import { resetVideoMock } from "./mocks/expoVideo";
+import { resetVideoMock } from "@test/mocks/expoVideo";
 
 jest.mock("expo-video", () => jest.requireActual<object>("./mocks/expoVideo"));
 jest.mock("react-native-keyboard-controller", () =>

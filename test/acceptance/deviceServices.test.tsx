@@ -5,6 +5,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { createDeviceServices } from "@/platform/createDeviceServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 import {
   CONTAINER_URI,
   disk,
@@ -24,7 +25,6 @@ import { describeOn, IS_IOS, resetMockDevice } from "@test/mocks/device/mockSupp
 import { mockSkia } from "@test/mocks/device/skia";
 import { system } from "@test/mocks/device/system";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
 
 const NOTE = "knees soft on landing";
 /** The phrase is detected at 15 s and is taken to have begun 0.8 s earlier. */

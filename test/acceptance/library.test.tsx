@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createVideoFile } from "../fixtures/videoFile";
-import { pressButton, renderApp } from "../renderApp";
-import { listStoredMarkers, listStoredVideos } from "../support/storedData";
-import { scrubTimeline } from "../timeline";
+import { scrubTimeline } from "@test/drivers/timeline";
+import { createVideoFile } from "@test/fixtures/videoFile";
+import { pressButton, renderApp } from "@test/harness/renderApp";
+import { listStoredMarkers, listStoredVideos } from "@test/support/storedData";
 
 describe("acceptance check 1: empty start", () => {
   it('shows "No videos yet" with Record and Import on a new installation', async () => {

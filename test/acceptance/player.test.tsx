@@ -1,7 +1,7 @@
-import { getVideoPlayer } from "../mocks/expoVideo";
-import { openPlayer } from "../openPlayer";
-import { pressButton } from "../renderApp";
-import { scrubTimeline, tapTimeline } from "../timeline";
+import { openPlayer } from "@test/drivers/player";
+import { scrubTimeline, tapTimeline } from "@test/drivers/timeline";
+import { pressButton } from "@test/harness/renderApp";
+import { getVideoPlayer } from "@test/mocks/expoVideo";
 
 describe("acceptance check 5: lead-in jump", () => {
   it("starts playback at 27 s when the tick at 30 s is tapped with a 3 s lead-in", async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { openPlayer, PLAYER_VIDEO_ID } from "@test/openPlayer";
-import { advanceTime, pressButton, renderApp } from "@test/renderApp";
+import { openPlayer, PLAYER_VIDEO_ID } from "@test/drivers/player";
+import { advanceTime, pressButton, renderApp } from "@test/harness/renderApp";
 
 /** Delivers every press before React renders, as a busy JavaScript thread does. */
 async function pressButtonsAtOnce(...names: (string | RegExp)[]) {

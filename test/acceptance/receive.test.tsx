@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createFakeServices } from "@test/fakes/fakeServices";
-import { createPackage } from "@test/fixtures/packageFile";
 import {
   deliverFile,
   expectPlayer,
   listReceivedTitles,
   renderWithDelivery,
   suspendNextChecksum,
-} from "@test/receiveDriver";
-import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
+} from "@test/drivers/receive";
+import { createFakeServices } from "@test/fakes/fakeServices";
+import { createPackage } from "@test/fixtures/packageFile";
+import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
 
 // renderApp installs fake timers, and jszip needs real ones.
 beforeEach(() => {

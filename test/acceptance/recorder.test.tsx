@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeServices } from "../fakes/fakeServices";
-import { startRecording } from "../openRecorder";
-import { advanceTime, pressButton } from "../renderApp";
-import { getTickTimesMs } from "../timeline";
+import { startRecording } from "@test/drivers/recorder";
+import { getTickTimesMs } from "@test/drivers/timeline";
+import { createFakeServices } from "@test/fakes/fakeServices";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 describe("acceptance check 2: tap marker", () => {
   it("shows one tick at 10 s in Player and has the video in the gallery", async () => {

@@ -3,14 +3,13 @@ import { screen, within } from "@testing-library/react-native";
 import type { Database } from "@/database/database";
 import { renderOverlay } from "@/media/overlay/renderOverlay";
 import { drawingColors } from "@/theme/palette";
-
-import { decodeImage } from "../decodeImage";
-import { createFakeServices } from "../fakes/fakeServices";
-import { loadTestGraphics } from "../fakes/graphics";
-import { RED_LINE } from "../fixtures/exportMarkers";
-import { openPlayer } from "../openPlayer";
-import { pressButton, pressSheetButton, renderApp } from "../renderApp";
-import { listStoredMarkers, listStoredVideos } from "../support/storedData";
+import { openPlayer } from "@test/drivers/player";
+import { createFakeServices } from "@test/fakes/fakeServices";
+import { loadTestGraphics } from "@test/fakes/graphics";
+import { RED_LINE } from "@test/fixtures/exportMarkers";
+import { pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
+import { decodeImage } from "@test/support/decodeImage";
+import { listStoredMarkers, listStoredVideos } from "@test/support/storedData";
 
 const MARKERS = [
   { timeMs: 10_000, note: "left arm late on turn", drawing: RED_LINE, studentIds: ["Maya"] },

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { useLayoutEffect } from "react";
 
 import type { Camera, CameraCapabilities, CameraFacing, ViewfinderProps } from "@/services/camera";
+import { createVideoFile } from "@test/fixtures/videoFile";
 
-import { createVideoFile } from "../fixtures/videoFile";
 import type { FakeFileStorage } from "./fakeFileStorage";
 
 const PROGRESS_INTERVAL_MS = 500;

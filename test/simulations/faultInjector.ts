@@ -1,4 +1,4 @@
-import type { FakeServices } from "../fakes/fakeServices";
+import type { FakeServices } from "@test/fakes/fakeServices";
 
 /** An `error` rejects one step. From a `crash` on, no step runs or settles. */
 export type Fault = { kind: "error" | "crash"; stepIndex: number };

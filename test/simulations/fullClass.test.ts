@@ -1,5 +1,5 @@
-import { RESULT_PATTERNS, WORD_INTERVAL_MS } from "../fakes/scriptedSpeechEngine";
-import { startTestRecording } from "../openRecorderSession";
+import { RESULT_PATTERNS, WORD_INTERVAL_MS } from "@test/fakes/scriptedSpeechEngine";
+import { startTestRecording } from "@test/harness/openRecorderSession";
 
 const CLASS_DURATION_MS = 90 * 60_000;
 const MARKER_COUNT = 100;

@@ -3,13 +3,13 @@ import { selectRecording } from "@/store/recorder/recorderSlice";
 import { recoverRecordings } from "@/store/recorder/recoverRecordings";
 import { resumeGallerySaves } from "@/store/videos/galleryThunks";
 import { getReadableUri } from "@/store/videos/videoUris";
+import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
+import { createVideoFile } from "@test/fixtures/videoFile";
+import { createTestStore } from "@test/harness/createTestStore";
+import { openRecorderSession } from "@test/harness/openRecorderSession";
+import { silenceWarnings } from "@test/support/silenceWarnings";
+import { listStoredVideos } from "@test/support/storedData";
 
-import { createTestStore } from "../createTestStore";
-import { createFakeServices, type FakeServices } from "../fakes/fakeServices";
-import { createVideoFile } from "../fixtures/videoFile";
-import { openRecorderSession } from "../openRecorderSession";
-import { silenceWarnings } from "../silenceWarnings";
-import { listStoredVideos } from "../support/storedData";
 import { createFaultInjector, type Fault } from "./faultInjector";
 
 const RECORDING_DURATION_MS = 10_000;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@test/fakes/fakeServices";
-import { pressButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { pressButton, renderApp } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 const videos = [{ title: "Tuesday jazz" }];
 

@@ -1,4 +1,4 @@
-import { renderApp } from "@test/renderApp";
+import { renderApp } from "@test/harness/renderApp";
 
 const mockEvaluatedModules: string[] = [];
 

@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { spyOnHardwareBack } from "@test/hardwareBack";
+import { spyOnHardwareBack } from "@test/drivers/hardwareBack";
 
 import { Button } from "../Button";
 import { ConfirmSheet } from "../ConfirmSheet";

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { spyOnHardwareBack } from "@test/hardwareBack";
+import { spyOnHardwareBack } from "@test/drivers/hardwareBack";
+import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
 import { configureVideoMock, getVideoPlayer } from "@test/mocks/expoVideo";
-import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import {
   dragThroughPoints,

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Shape } from "@/domain/drawing";
-import { performGesture } from "@test/gestures";
-import { pressButton, renderApp } from "@test/renderApp";
+import { performGesture } from "@test/drivers/gestures";
+import { pressButton, renderApp } from "@test/harness/renderApp";
 
 // The stage has the video's aspect ratio, so the frame fills it.
 const STAGE_SIZE = { width: 400, height: 200 };

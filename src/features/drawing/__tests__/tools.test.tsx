@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { performGesture } from "@test/gestures";
-import { pressButton } from "@test/renderApp";
+import { performGesture } from "@test/drivers/gestures";
+import { pressButton } from "@test/harness/renderApp";
 
 import {
   dragThroughPoints,

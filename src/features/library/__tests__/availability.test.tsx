@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
-import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 const ASSET_ID = "ph://jazz";
 const VIDEO_FILE = createVideoFile({ durationMs: 60_000 });

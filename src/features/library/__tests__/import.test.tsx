@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { ServiceError } from "@/services/ServiceError";
 import type { FakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
-import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
+import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
 
 const VIDEO_FILE = createVideoFile({ durationMs: 60_000 });
 const COPY_DURATION_MS = 3000;

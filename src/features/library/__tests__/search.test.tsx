@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { advanceTime, pressButton, renderApp } from "@test/harness/renderApp";
+import type { Seed } from "@test/harness/seed";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { advanceTime, pressButton, renderApp } from "@test/renderApp";
-import type { Seed } from "@test/seed";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 const SEARCH_DELAY_MS = 200;
 

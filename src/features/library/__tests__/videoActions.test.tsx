@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime, pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 async function chooseAction(name: "Rename" | "Delete") {
   await pressButton("Options for Tuesday jazz");

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
+import { advanceTime, pressButton, renderApp } from "@test/harness/renderApp";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { advanceTime, pressButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 const DAY_MS = 86_400_000;
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, pressSheetButton, renderApp } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { pressButton, pressSheetButton, renderApp } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 const originalMarker = { timeMs: 12_345, note: "arm late", noteSource: "transcribed" } as const;
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, renderApp } from "@test/renderApp";
+import { pressButton, renderApp } from "@test/harness/renderApp";
 
 async function openEditorWithTag(studentId: string) {
   await renderApp({

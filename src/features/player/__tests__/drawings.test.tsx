@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
 import type { Drawing } from "@/domain/drawing";
-import { openPlayer, PLAYER_VIDEO_ID } from "@test/openPlayer";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { scrubTimeline } from "@test/timeline";
+import { openPlayer, PLAYER_VIDEO_ID } from "@test/drivers/player";
+import { scrubTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 describe("drawings", () => {
   const drawing: Drawing = [

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { performGesture } from "@test/gestures";
+import { performGesture } from "@test/drivers/gestures";
+import { openPlayer } from "@test/drivers/player";
+import { scrubTimeline } from "@test/drivers/timeline";
+import { resizeWindow, WINDOW_SIZES } from "@test/drivers/window";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer } from "@test/openPlayer";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
-import { scrubTimeline } from "@test/timeline";
-import { resizeWindow, WINDOW_SIZES } from "@test/window";
 
 import { getButton, queryButton } from "./playerDriver";
 

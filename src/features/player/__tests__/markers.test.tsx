@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { spyOnHardwareBack } from "@test/hardwareBack";
+import { spyOnHardwareBack } from "@test/drivers/hardwareBack";
+import { openPlayer, PLAYER_VIDEO_ID } from "@test/drivers/player";
+import { getTickTimesMs, scrubTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer, PLAYER_VIDEO_ID } from "@test/openPlayer";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
-import { getTickTimesMs, scrubTimeline } from "@test/timeline";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { getButton, getNotesPanel, queryButton } from "./playerDriver";
 

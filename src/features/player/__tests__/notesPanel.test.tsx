@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { performGesture } from "@test/gestures";
-import { openPlayer } from "@test/openPlayer";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { scrubTimeline } from "@test/timeline";
+import { performGesture } from "@test/drivers/gestures";
+import { openPlayer } from "@test/drivers/player";
+import { scrubTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 import { getNotesPanel, layOutElement } from "./playerDriver";
 

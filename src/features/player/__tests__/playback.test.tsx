@@ -1,11 +1,11 @@
 import { act, screen, within } from "@testing-library/react-native";
 
-import { performAccessibilityAction } from "@test/accessibilityAction";
-import { performGesture } from "@test/gestures";
+import { performAccessibilityAction } from "@test/drivers/accessibilityAction";
+import { performGesture } from "@test/drivers/gestures";
+import { openPlayer, openVideoFromLibrary } from "@test/drivers/player";
+import { getTickTimesMs, scrubTimeline, startScrubbing, tapTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 import { configureVideoMock, getOpenVideoPlayers, getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer, openVideoFromLibrary } from "@test/openPlayer";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { getTickTimesMs, scrubTimeline, startScrubbing, tapTimeline } from "@test/timeline";
 
 import { getButton, getNotesPanel } from "./playerDriver";
 

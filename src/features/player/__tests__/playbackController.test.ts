@@ -1,5 +1,5 @@
 import { type MockVideoOptions, MockVideoPlayer } from "@test/mocks/expoVideoPlayer";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { createPlaybackController } from "../playback/playbackController";
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import type { Size } from "@/domain/videoViewport";
-import { advanceTime } from "@test/renderApp";
+import { advanceTime } from "@test/harness/renderApp";
 
 const ANIMATION_FRAME_MS = 20;
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { openPlayer } from "@test/openPlayer";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { layOutTimeline } from "@test/timeline";
+import { openPlayer } from "@test/drivers/player";
+import { layOutTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 function getAllElements() {
   return screen.container.queryAll(() => true);

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { performGesture } from "@test/gestures";
+import { performGesture } from "@test/drivers/gestures";
+import { openPlayer, openVideoFromLibrary } from "@test/drivers/player";
+import { layOutTimeline, scrubTimeline } from "@test/drivers/timeline";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer, openVideoFromLibrary } from "@test/openPlayer";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
-import { layOutTimeline, scrubTimeline } from "@test/timeline";
 
 import { getButton, layOutElement, queryButton } from "./playerDriver";
 

@@ -1,8 +1,8 @@
+import { openPlayer } from "@test/drivers/player";
+import { startScrubbing } from "@test/drivers/timeline";
+import { resizeWindow, WINDOW_SIZES } from "@test/drivers/window";
+import { pressButton } from "@test/harness/renderApp";
 import { getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer } from "@test/openPlayer";
-import { pressButton } from "@test/renderApp";
-import { startScrubbing } from "@test/timeline";
-import { resizeWindow, WINDOW_SIZES } from "@test/window";
 
 describe("a rotation during a timeline drag", () => {
   it("resumes playback", async () => {

@@ -1,12 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { openPlayer, openVideoFromLibrary, PLAYER_VIDEO_ID } from "@test/drivers/player";
+import { scrubTimeline } from "@test/drivers/timeline";
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 import { configureVideoMock, getVideoPlayer } from "@test/mocks/expoVideo";
-import { openPlayer, openVideoFromLibrary, PLAYER_VIDEO_ID } from "@test/openPlayer";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
-import { scrubTimeline } from "@test/timeline";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { getButton } from "./playerDriver";
 

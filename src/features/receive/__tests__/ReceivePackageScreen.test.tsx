@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeServices } from "@test/fakes/fakeServices";
-import { createArchive, createMarkersJson, createPackage } from "@test/fixtures/packageFile";
 import {
   deliverFile,
   expectPlayer,
   listReceivedTitles,
   renderWithDelivery,
   suspendNextChecksum,
-} from "@test/receiveDriver";
-import { pressButton, renderApp } from "@test/renderApp";
+} from "@test/drivers/receive";
+import { createFakeServices } from "@test/fakes/fakeServices";
+import { createArchive, createMarkersJson, createPackage } from "@test/fixtures/packageFile";
+import { pressButton, renderApp } from "@test/harness/renderApp";
 
 // renderApp installs fake timers, and jszip needs real ones.
 beforeEach(() => {

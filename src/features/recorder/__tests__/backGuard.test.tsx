@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { spyOnHardwareBack } from "@test/hardwareBack";
-import { openRecorder, startRecording } from "@test/openRecorder";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
+import { spyOnHardwareBack } from "@test/drivers/hardwareBack";
+import { openRecorder, startRecording } from "@test/drivers/recorder";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
 
 async function pressBackDuringRecording() {
   const pressHardwareBack = spyOnHardwareBack();

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { performGesture } from "@test/gestures";
-import { openRecorder, startRecording } from "@test/openRecorder";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { resizeWindow, WINDOW_SIZES } from "@test/window";
+import { performGesture } from "@test/drivers/gestures";
+import { openRecorder, startRecording } from "@test/drivers/recorder";
+import { resizeWindow, WINDOW_SIZES } from "@test/drivers/window";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 function pinchCamera(scaleChange: number) {
   return performGesture("camera-pinch", [{ scale: 1 }, { scale: scaleChange, scaleChange }]);

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { openRecorder, startRecording } from "@test/drivers/recorder";
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
-import { openRecorder, startRecording } from "@test/openRecorder";
-import { advanceTime, pressButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 async function openWithoutCamera() {
   const services = await createFakeServices();

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { startRecording } from "@test/openRecorder";
-import { advanceTime, pressButton } from "@test/renderApp";
+import { startRecording } from "@test/drivers/recorder";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 describe("a new marker", () => {
   it("plays a light haptic", async () => {

@@ -3,7 +3,7 @@ import { Profiler } from "react";
 
 import { App } from "@/app/App";
 import { createFakeServices } from "@test/fakes/fakeServices";
-import { advanceTime, pressButton } from "@test/renderApp";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 describe("the app during a recording", () => {
   it("does not render for a microphone level or a progress event", async () => {

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { SpeechAvailability } from "@/services/speechEngine";
+import { openRecorder, startRecording } from "@test/drivers/recorder";
 import { createFakeServices } from "@test/fakes/fakeServices";
-import { openRecorder, startRecording } from "@test/openRecorder";
-import { advanceTime, pressButton } from "@test/renderApp";
+import { advanceTime, pressButton } from "@test/harness/renderApp";
 
 async function openWithAvailability(availability: SpeechAvailability) {
   const services = await createFakeServices();

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openPlayer, openVideoFromLibrary } from "@test/openPlayer";
-import { pressButton } from "@test/renderApp";
+import { openPlayer, openVideoFromLibrary } from "@test/drivers/player";
+import { pressButton } from "@test/harness/renderApp";
 
 /** Deletes a marker whose dictation overlaps Jonah's lead-in, relaunches and opens Share. */
 async function openShareSheetAfterDeletion() {

@@ -1,12 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ServiceError } from "@/services/ServiceError";
+import { spyOnHardwareBack } from "@test/drivers/hardwareBack";
+import { openPlayer } from "@test/drivers/player";
 import { loadTestGraphics } from "@test/fakes/graphics";
 import { LONG_NOTE } from "@test/fixtures/exportMarkers";
-import { spyOnHardwareBack } from "@test/hardwareBack";
-import { openPlayer } from "@test/openPlayer";
-import { advanceTime, pressButton, pressSheetButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { advanceTime, pressButton, pressSheetButton } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 beforeAll(loadTestGraphics);
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressSheetButton } from "@test/renderApp";
+import { pressSheetButton } from "@test/harness/renderApp";
 
 import { openShareSheet } from "./sharingDriver";
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { openPlayer } from "@test/drivers/player";
 import { loadTestGraphics } from "@test/fakes/graphics";
-import { openPlayer } from "@test/openPlayer";
-import { pressButton, pressSheetButton } from "@test/renderApp";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { pressButton, pressSheetButton } from "@test/harness/renderApp";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { openShareSheet } from "./sharingDriver";
 

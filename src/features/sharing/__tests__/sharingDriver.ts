@@ -1,5 +1,5 @@
-import { openPlayer } from "@test/openPlayer";
-import { pressButton } from "@test/renderApp";
+import { openPlayer } from "@test/drivers/player";
+import { pressButton } from "@test/harness/renderApp";
 
 export async function openShareSheet(seed?: Parameters<typeof openPlayer>[0]) {
   const app = await openPlayer(seed);

@@ -2,9 +2,9 @@ import type { Drawing } from "@/domain/drawing";
 import { buildDrawingGeometry } from "@/domain/drawingGeometry";
 import type { Size } from "@/domain/videoViewport";
 import { drawingColors } from "@/theme/palette";
-import { decodeImage } from "@test/decodeImage";
 import { loadTestGraphics } from "@test/fakes/graphics";
 import { LONG_NOTE, RED_LINE } from "@test/fixtures/exportMarkers";
+import { decodeImage } from "@test/support/decodeImage";
 
 import { isCaptionTruncated } from "../paintCaption";
 import { renderOverlay } from "../renderOverlay";

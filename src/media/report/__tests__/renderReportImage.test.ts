@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 
-import { decodeImage } from "@test/decodeImage";
 import { loadTestGraphics } from "@test/fakes/graphics";
 import { RED_LINE } from "@test/fixtures/exportMarkers";
+import { decodeImage } from "@test/support/decodeImage";
 
 import { renderReportImage } from "../renderReportImage";
 

@@ -1,8 +1,8 @@
 import type { ExportKind } from "@/domain/exportJob";
 import type { ExportRequest, MarkerSelection } from "@/domain/exportRequest";
-import { createTestStore } from "@test/createTestStore";
 import { formatMarkerName, RED_LINE } from "@test/fixtures/exportMarkers";
-import type { VideoSeed } from "@test/seed";
+import { createTestStore } from "@test/harness/createTestStore";
+import type { VideoSeed } from "@test/harness/seed";
 
 import { loadMarkers } from "../../markers/markerThunks";
 import { loadVideo } from "../../videos/videoThunks";

@@ -1,6 +1,6 @@
 import { ServiceError } from "@/services/ServiceError";
-import { silenceWarnings } from "@test/silenceWarnings";
 import { abortAtProgress } from "@test/support/abortAtProgress";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { selectIsFileRetained } from "../../videos/videoFilesSlice";
 import { createExportHarness, createRequest, EXPORT_KINDS, VIDEO_ID } from "./exportHarness";

@@ -1,5 +1,5 @@
-import { createTestStore } from "@test/createTestStore";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { createTestStore } from "@test/harness/createTestStore";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { selectVideoAvailability } from "../../videos/videoFilesSlice";
 import { loadNextVideoPage } from "../../videos/videoThunks";

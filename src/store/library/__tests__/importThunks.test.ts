@@ -1,7 +1,7 @@
 import { ServiceError } from "@/services/ServiceError";
-import { createTestStore } from "@test/createTestStore";
 import { createPickedFile } from "@test/fixtures/pickedFile";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { createTestStore } from "@test/harness/createTestStore";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 import { listStoredVideos } from "@test/support/storedData";
 
 import { importVideo } from "../importThunks";

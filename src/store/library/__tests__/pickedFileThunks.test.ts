@@ -1,5 +1,5 @@
-import { createTestStore } from "@test/createTestStore";
 import { createVideoFile } from "@test/fixtures/videoFile";
+import { createTestStore } from "@test/harness/createTestStore";
 
 import { pickVideoFile } from "../pickedFileThunks";
 

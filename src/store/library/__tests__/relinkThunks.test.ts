@@ -1,5 +1,5 @@
-import { createTestStore } from "@test/createTestStore";
 import { createPickedFile } from "@test/fixtures/pickedFile";
+import { createTestStore } from "@test/harness/createTestStore";
 
 import { checkVideoAvailability } from "../../videos/availabilityThunks";
 import { relinkVideo } from "../relinkThunks";

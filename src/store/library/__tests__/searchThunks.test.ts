@@ -1,6 +1,6 @@
 import { parseSearchTerms, type SearchResults } from "@/domain/search";
-import { createTestStore } from "@test/createTestStore";
-import type { Seed } from "@test/seed";
+import { createTestStore } from "@test/harness/createTestStore";
+import type { Seed } from "@test/harness/seed";
 
 import { searchLibrary } from "../searchThunks";
 

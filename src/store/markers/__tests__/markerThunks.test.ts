@@ -1,6 +1,6 @@
 import type { Marker } from "@/domain/marker";
-import { createTestStore } from "@test/createTestStore";
 import { createMarker } from "@test/fixtures/models";
+import { createTestStore } from "@test/harness/createTestStore";
 
 import { selectVideo } from "../../videos/videosSlice";
 import { loadVideo } from "../../videos/videoThunks";

@@ -1,5 +1,5 @@
-import { createTestStore } from "@test/createTestStore";
-import type { LaunchOptions } from "@test/seed";
+import { createTestStore } from "@test/harness/createTestStore";
+import type { LaunchOptions } from "@test/harness/seed";
 import { listStoredVideos } from "@test/support/storedData";
 
 import { selectVideo } from "../../videos/videosSlice";

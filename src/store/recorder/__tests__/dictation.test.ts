@@ -1,8 +1,8 @@
 import { editMarker } from "@/store/markers/markerThunks";
 import { RESULT_PATTERNS } from "@test/fakes/scriptedSpeechEngine";
 import { createNumberedWords } from "@test/fixtures/text";
-import { startTestRecording } from "@test/openRecorderSession";
-import type { LaunchOptions } from "@test/seed";
+import { startTestRecording } from "@test/harness/openRecorderSession";
+import type { LaunchOptions } from "@test/harness/seed";
 
 describe.each(RESULT_PATTERNS)("a note with %s results", (resultPattern) => {
   async function startRecording(options?: LaunchOptions) {

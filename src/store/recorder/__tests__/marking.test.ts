@@ -1,6 +1,6 @@
 import { createFakeServices } from "@test/fakes/fakeServices";
-import { openRecorderSession, startTestRecording } from "@test/openRecorderSession";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { openRecorderSession, startTestRecording } from "@test/harness/openRecorderSession";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { selectMarkerFeedback } from "../recorderSlice";
 

@@ -1,7 +1,7 @@
-import { createTestStore } from "@test/createTestStore";
 import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
-import { openRecorderSession, startTestRecording } from "@test/openRecorderSession";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { createTestStore } from "@test/harness/createTestStore";
+import { openRecorderSession, startTestRecording } from "@test/harness/openRecorderSession";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { createRecorderSession } from "../recorderSession";
 import { selectCameraStatus, selectVoiceStatus } from "../recorderSlice";

@@ -1,7 +1,7 @@
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { createVideoFile } from "@test/fixtures/videoFile";
-import { openRecorderSession, startTestRecording } from "@test/openRecorderSession";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { openRecorderSession, startTestRecording } from "@test/harness/openRecorderSession";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { selectRecording } from "../recorderSlice";
 

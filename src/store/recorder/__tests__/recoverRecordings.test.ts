@@ -1,7 +1,7 @@
-import { createTestStore } from "@test/createTestStore";
 import type { CameraOutput } from "@test/fakes/fakeCamera";
 import type { FakeServices } from "@test/fakes/fakeServices";
-import { startTestRecording } from "@test/openRecorderSession";
+import { createTestStore } from "@test/harness/createTestStore";
+import { startTestRecording } from "@test/harness/openRecorderSession";
 
 import { recoverRecordings } from "../recoverRecordings";
 

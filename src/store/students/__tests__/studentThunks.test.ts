@@ -1,4 +1,4 @@
-import { createTestStore } from "@test/createTestStore";
+import { createTestStore } from "@test/harness/createTestStore";
 
 import { selectMarkers } from "../../markers/markersSlice";
 import { loadMarkers } from "../../markers/markerThunks";

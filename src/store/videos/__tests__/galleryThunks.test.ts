@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 
-import { createTestStore } from "@test/createTestStore";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { createTestStore } from "@test/harness/createTestStore";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import {
   requestGallerySave,

@@ -1,4 +1,4 @@
-import { createTestStore } from "@test/createTestStore";
+import { createTestStore } from "@test/harness/createTestStore";
 
 import { selectLibraryVideos } from "../videosSlice";
 import { deleteVideo, loadNextVideoPage, loadVideo, VIDEO_PAGE_SIZE } from "../videoThunks";

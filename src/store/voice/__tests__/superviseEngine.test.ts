@@ -1,7 +1,7 @@
 import type { VoiceStatus } from "@/domain/listening";
 import { createFakePermissions } from "@test/fakes/fakePermissions";
 import { createScriptedSpeechEngine } from "@test/fakes/scriptedSpeechEngine";
-import { silenceWarnings } from "@test/silenceWarnings";
+import { silenceWarnings } from "@test/support/silenceWarnings";
 
 import { superviseEngine } from "../superviseEngine";
 

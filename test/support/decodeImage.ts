@@ -1,4 +1,4 @@
-import { loadTestGraphics } from "./fakes/graphics";
+import { loadTestGraphics } from "@test/fakes/graphics";
 
 const CHANNEL_COUNT = 4;
 

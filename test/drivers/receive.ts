@@ -1,10 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { Database } from "@/database/database";
-
-import type { FakeServices } from "./fakes/fakeServices";
-import { advanceTime, renderApp } from "./renderApp";
-import { listStoredVideos } from "./support/storedData";
+import type { FakeServices } from "@test/fakes/fakeServices";
+import { advanceTime, renderApp } from "@test/harness/renderApp";
+import { listStoredVideos } from "@test/support/storedData";
 
 export async function deliverFile(services: FakeServices, bytes: Uint8Array) {
   const uri = await act(() => services.incomingFiles.deliverFile(bytes));

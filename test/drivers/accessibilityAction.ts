@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "./renderApp";
+import { advanceTime } from "@test/harness/renderApp";
 
 /** Sends a screen reader action to the adjustable element named `name`. */
 export async function performAccessibilityAction(name: string, actionName: string) {

@@ -3,10 +3,9 @@ import type { Marker } from "@/domain/marker";
 import type { Settings } from "@/domain/settings";
 import type { Video } from "@/domain/video";
 import { getVideoDirectoryPath } from "@/store/videos/videoUris";
-
-import type { FakeServices } from "./fakes/fakeServices";
-import { createMarker, createVideo } from "./fixtures/models";
-import { createVideoFile } from "./fixtures/videoFile";
+import type { FakeServices } from "@test/fakes/fakeServices";
+import { createMarker, createVideo } from "@test/fixtures/models";
+import { createVideoFile } from "@test/fixtures/videoFile";
 
 export type VideoSeed = Partial<Video> & {
   markers?: Partial<Marker>[];

@@ -1,6 +1,6 @@
 import { openStore } from "@/store/openStore";
+import { createFakeServices } from "@test/fakes/fakeServices";
 
-import { createFakeServices } from "./fakes/fakeServices";
 import { type LaunchOptions, seedLibrary } from "./seed";
 
 /** Returns a store over fake services. */

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
-import { advanceTime } from "./renderApp";
+import { advanceTime } from "@test/harness/renderApp";
 
 // Long enough for `scheduleOnRN` callbacks and for animated styles to update.
 const SETTLE_TIME_MS = 20;

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/app/App";
+import { createFakeServices, type FakeServices } from "@test/fakes/fakeServices";
 
-import { createFakeServices, type FakeServices } from "./fakes/fakeServices";
 import { type LaunchOptions, seedLibrary } from "./seed";
 
 const SHEET_CLOSE_DURATION_MS = 400;

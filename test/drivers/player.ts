@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Marker } from "@/domain/marker";
-
-import { configureVideoMock } from "./mocks/expoVideo";
-import { advanceTime, pressButton, renderApp } from "./renderApp";
-import type { LaunchOptions, VideoSeed } from "./seed";
+import { advanceTime, pressButton, renderApp } from "@test/harness/renderApp";
+import type { LaunchOptions, VideoSeed } from "@test/harness/seed";
+import { configureVideoMock } from "@test/mocks/expoVideo";
 
 export const PLAYER_VIDEO_ID = "video";
 

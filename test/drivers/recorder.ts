@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
 
-import { pressButton, renderApp } from "./renderApp";
-import type { LaunchOptions } from "./seed";
-import { listStoredMarkers } from "./support/storedData";
+import { pressButton, renderApp } from "@test/harness/renderApp";
+import type { LaunchOptions } from "@test/harness/seed";
+import { listStoredMarkers } from "@test/support/storedData";
 
 /** Renders the app and goes from the Library to the Recorder. */
 export async function openRecorder(options: LaunchOptions = {}) {
