@@ -81,8 +81,9 @@ function findOverrunEndMs(
   let overrunEndMs = capture.overrunEndMs;
   for (const { recognizedAtMs } of laterWords) {
     const pauseMs = recognizedAtMs - (overrunEndMs ?? lastWord.recognizedAtMs);
-    if (pauseMs >= SILENCE_TIMEOUT_MS || recognizedAtMs > capture.windowEndMs + MAX_OVERRUN_MS)
+    if (pauseMs >= SILENCE_TIMEOUT_MS || recognizedAtMs > capture.windowEndMs + MAX_OVERRUN_MS) {
       break;
+    }
     if (pauseMs > 0) overrunEndMs = recognizedAtMs;
   }
   return overrunEndMs;
