@@ -9,6 +9,10 @@ const students = [
   { id: "student-2", name: "Jonah" },
 ];
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 describe("StudentFilterChips", () => {
   it("renders no chip without students", async () => {
     await render(

@@ -14,6 +14,10 @@ import { Slider } from "../Slider";
 import { TextField } from "../TextField";
 import { TimeText } from "../TimeText";
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 describe("Button", () => {
   it.each([{ disabled: true }, { isBusy: true }])("ignores a press with %j", async (props) => {
     const onPress = jest.fn();
